@@ -1,0 +1,41 @@
+// Regular expression sources shared by the notations. Every quantifier is bounded.
+import { ERAS } from './eras';
+import { KANJI_DIGITS, KANJI_TENS, KANJI_ZEROS } from './numerals';
+
+/** A stray OCR space or a line wrap inside a date. */
+export const GAP = '[ \\n]?';
+
+/** O, o, I and l are OCR's readings of 0 and 1. */
+const DIGIT = '[0-9OoIl]';
+const KANJI_DIGIT = `[${KANJI_DIGITS}]`;
+const POSITIONAL_DIGIT = `[${KANJI_DIGITS}${KANJI_ZEROS}]`;
+const KANJI_TENS_NUMBER = `(?:${KANJI_DIGIT}?[十拾]|[${KANJI_TENS}])\\n?${KANJI_DIGIT}?`;
+
+/** 0 to 99 in any numerals. */
+export const SMALL_NUMBER = `(?:${DIGIT}(?:${GAP}${DIGIT})?|${KANJI_TENS_NUMBER}|${POSITIONAL_DIGIT}{1,2})`;
+
+export const ERA_YEAR = `(?:元|1\\d\\d|百(?:${KANJI_TENS_NUMBER}|${KANJI_DIGIT})?|${SMALL_NUMBER})`;
+
+const ARABIC_YEAR = `(?<!\\d)[12](?:${GAP}${DIGIT}){3}`;
+const POSITIONAL_YEAR = `[一二壱弐ニー]${POSITIONAL_DIGIT}{3}`;
+const THOUSANDS_YEAR = `[一二壱弐]?[千阡](?:${KANJI_DIGIT}百)?(?:${KANJI_TENS_NUMBER}|${KANJI_DIGIT})?`;
+export const WESTERN_YEAR = `(?:${ARABIC_YEAR}|(?<![二三四五六七八九十〇])(?:${POSITIONAL_YEAR}|${THOUSANDS_YEAR}))`;
+
+const JAPANESE_ERA_NAMES = ERAS.flatMap((era) => [era.japaneseName, ...era.aliases])
+  .map((name) => Array.from(name).join('\\n?'))
+  .join('|');
+const ENGLISH_ERA_NAMES = ERAS.map((era) => era.englishName).join('|');
+const ERA_INITIALS = ERAS.map((era) => era.initial + era.initial.toLowerCase()).join('');
+export const ERA_NAME = `(?:${JAPANESE_ERA_NAMES}|(?<![A-Za-z])(?:${ENGLISH_ERA_NAMES}|[${ERA_INITIALS}]))`;
+
+/** 日 and the glyphs that OCR returns for it. */
+export const DAY_MARK = '[日目曰晶白旦]';
+export const LAST_DAY = '(?:末日?|晦日|みそか)';
+export const FIRST_DAY = '(?:朔日?|元日|元旦|初日)';
+
+/** 10:20, 10:20:30, 午後4時, 十二時三十四分 or 正午. */
+export const TIME_OF_DAY = `(?:(?:午前|午後)?(?:\\d{1,2}:\\d\\d(?::\\d\\d)?|${SMALL_NUMBER}時(?:${SMALL_NUMBER}分|半)?(?:${SMALL_NUMBER}秒)?)|正午)`;
+
+/** What makes the number before it a quantity, a room or a lot rather than part of a date. */
+export const COUNTER =
+  '(?:[円圓万千件名人個台戸本枚通回号階室番条項期歳才坪棟点部冊時分%]|丁目|[ヶケかカヵ箇]月| ?(?:m|cm|km|kg|kW|F)(?![A-Za-z]))';

@@ -1,0 +1,119 @@
+import { getDaysInMonth } from './calendarDate';
+import type { DateParts, MatchGroups } from './dateParts';
+import { convertEraYear } from './eras';
+import { parseNumeral } from './numerals';
+import { COUNTER, DAY_MARK, GAP, LAST_DAY, SMALL_NUMBER, TIME_OF_DAY } from './patternParts';
+
+export interface RelativeDate {
+  parts: DateParts;
+  /** Offsets of the date within the text that was passed in. */
+  startOffset: number;
+  endOffset: number;
+}
+
+const WEEKDAY = '(?: ?\\([^()\\n]{1,6}\\)|[月火水木金土日]曜日?)';
+const START_SUFFIX = `分?${WEEKDAY}?(?:[ の]?${TIME_OF_DAY})?`;
+/** 一, ー, て, へ and an ellipsis are OCR's readings of 〜. */
+const MISREAD_TILDE = '(?:[一ーてへ]|\\.{2,3})(?=[ \\n]?[\\d同翌])';
+const RANGE_WORD = `(?:[~\\-→]|から、?|より、?|ヨリ|乃至|ないし|\\(?至\\)?る?:?|終期:?|to|${MISREAD_TILDE})`;
+const LIST_WORD = '(?<listWord>[、,・と]|及び|および|並びに|又は|または)';
+const CONNECTOR = `${START_SUFFIX}${GAP}(?:${RANGE_WORD}|${LIST_WORD})${GAP}`;
+
+const RELATIVE_YEAR = '(?<relativeYear>[同仝]年|翌々?年)の?';
+const YEAR = `(?:${RELATIVE_YEAR}|[同仝]?(?<shortYear>${SMALL_NUMBER})年(?<fiscalMark>度)?|同)`;
+const MONTH = `(?:(?<month>${SMALL_NUMBER})月|(?<relativeMonth>[同仝翌]月))`;
+const DAY = `(?:(?<day>${SMALL_NUMBER})${DAY_MARK}|(?<lastDay>${LAST_DAY}))`;
+const JAPANESE_END = new RegExp(`^(?<gap>${CONNECTOR})${YEAR}?${GAP}${MONTH}?${GAP}${DAY}?`);
+
+const NUMERIC_END = new RegExp(
+  `^(?<gap>${CONNECTOR})(?:(?:(?<shortYear>\\d\\d?)[/.])?(?<month>\\d\\d?)[/.])?(?<day>\\d\\d?)(?![\\d年月日]|[/.:,-]\\d|${COUNTER})`,
+);
+
+/** 同年5月1日 or 同月5日 further on, with no other date in between; 翌年 in the same sentence. */
+const BACK_REFERENCE = new RegExp(
+  `^(?<gap>[^年月]*?(?=[同仝])|[^年月。\\n]*?(?=翌年))(?:${RELATIVE_YEAR}|(?=[同仝]月))${MONTH}${DAY}?`,
+);
+
+const DURATION_SUFFIX = /^(?:間|以内|以上|後|前|分の|を経過|が経過|経過|ごと|毎|あたり|の間に限)/;
+const YEAR_OFFSETS: Readonly<Record<string, number>> = { 翌年: 1, 翌々年: 2 };
+
+function readShortYear(numeral: string, anchor: DateParts): number {
+  const shortYear = parseNumeral(numeral);
+  return anchor.era
+    ? convertEraYear(anchor.era, shortYear)
+    : anchor.year - (anchor.year % 100) + shortYear;
+}
+
+function isBeforeAnchor({ year, month = 12, day = 31 }: DateParts, anchor: DateParts): boolean {
+  if (year !== anchor.year) return year < anchor.year;
+  return month === anchor.month ? day < (anchor.day ?? 1) : month < (anchor.month ?? 1);
+}
+
+function inheritMonth(groups: MatchGroups, anchor: DateParts): DateParts | null {
+  if (anchor.month === undefined) return null;
+  const isNextMonth = groups.relativeMonth === '翌月';
+  if (isNextMonth && anchor.month === 12) return { year: anchor.year + 1, month: 1 };
+  return { year: anchor.year, month: anchor.month + (isNextMonth ? 1 : 0) };
+}
+
+function readYearAndMonth(groups: MatchGroups, anchor: DateParts): DateParts | null {
+  const { shortYear, relativeYear, month } = groups;
+  const year = shortYear
+    ? readShortYear(shortYear, anchor)
+    : anchor.year + (YEAR_OFFSETS[relativeYear ?? ''] ?? 0);
+  const hasYear = Boolean(shortYear ?? relativeYear);
+  if (month) {
+    return hasYear || anchor.month !== undefined ? { year, month: parseNumeral(month) } : null;
+  }
+  if (hasYear && !groups.relativeMonth) {
+    // After a month or a day, a bare 2年 is a duration.
+    if (anchor.month !== undefined || groups.day) return null;
+    return { year, isFiscalYear: Boolean(groups.fiscalMark) };
+  }
+  if (hasYear) return { year, month: anchor.month };
+  const hasDay = Boolean(groups.day ?? groups.lastDay);
+  return hasDay && (anchor.day !== undefined || groups.relativeMonth)
+    ? inheritMonth(groups, anchor)
+    : null;
+}
+
+function completeParts(groups: MatchGroups, anchor: DateParts): DateParts | null {
+  const yearAndMonth = readYearAndMonth(groups, anchor);
+  if (!yearAndMonth) return null;
+  const day = groups.day === undefined ? undefined : parseNumeral(groups.day);
+  const parts: DateParts = { ...yearAndMonth, era: anchor.era, day };
+
+  if (isBeforeAnchor(parts, anchor) && !groups.relativeYear && !groups.relativeMonth) {
+    // 12月28日から1月4日 crosses into the next year. Any other backward step is unclear.
+    if (!groups.month || groups.shortYear || groups.listWord) return null;
+    parts.year += 1;
+  }
+  if (groups.lastDay) parts.day = getDaysInMonth(parts.year, parts.month ?? 0);
+  return parts;
+}
+
+/** Numbers without 年月日 mean what they meant in the anchor: 2018/4~6 ends in June. */
+function alignNumericGroups(groups: MatchGroups, anchor: DateParts): MatchGroups | null {
+  const isBareNumber = groups.month === undefined;
+  if (isBareNumber && (groups.listWord || /\n|:|時/.test(groups.gap ?? ''))) return null;
+  if (anchor.day !== undefined) return groups;
+  if (anchor.month === undefined || groups.shortYear) return null;
+  return { ...groups, shortYear: groups.month, month: groups.day, day: undefined };
+}
+
+/** Reads a date at the start of `textAfter` that omits what it shares with `anchor`. */
+export function readRelativeDate(anchor: DateParts, textAfter: string): RelativeDate | null {
+  for (const pattern of [NUMERIC_END, JAPANESE_END, BACK_REFERENCE]) {
+    const match = pattern.exec(textAfter);
+    if (!match?.groups) continue;
+    const endOffset = match[0].trimEnd().length;
+    const remainder = textAfter.slice(endOffset);
+    const groups =
+      pattern === NUMERIC_END ? alignNumericGroups(match.groups, anchor) : match.groups;
+    const parts = groups && completeParts(groups, anchor);
+    if (!parts || DURATION_SUFFIX.test(remainder)) continue;
+    const hasDamagedTail = parts.day === undefined && /^(?:\d|.{0,2}日)/.test(remainder);
+    if (!hasDamagedTail) return { parts, startOffset: groups.gap?.length ?? 0, endOffset };
+  }
+  return null;
+}

@@ -19,7 +19,7 @@ const YEAR = `(?:(?<era>${ERA_NAME})\\.?${GAP}(?<eraYear>${ERA_YEAR})|(?<western
 const YEAR_GLOSS = ` ?[(\\[〔] ?(?:西暦)?(?:(?<glossEra>${ERA_NAME})(?<glossEraYear>${ERA_YEAR})|(?<glossWesternYear>${WESTERN_YEAR}))(?:年度?)? ?[)\\]〕]`;
 /** The lookahead requires 年 before or after the gloss. */
 const YEAR_MARK = `(?=${GAP}年| ?[(\\[〔][^\\n]{2,10}[)\\]〕]年)(?:${GAP}年(?<fiscalMark>度)?)?(?:${YEAR_GLOSS}(?:年(?<glossFiscalMark>度)?)?)?`;
-const MONTH = `[/.,、]?${GAP}(?<month>正|${SMALL_NUMBER})${GAP}月`;
+const MONTH = `[/.,、の]?${GAP}(?<month>正|${SMALL_NUMBER})${GAP}月`;
 const NUMBERED_DAY = `(?<day>${SMALL_NUMBER})${GAP}${DAY_MARK}(?!間(?!取)|あたり|当たり)`;
 /** The start of 4月1~7日, or a typed date without its last character. */
 const UNMARKED_DAY = `(?<unmarkedDay>${SMALL_NUMBER})(?=$| ?[~\\-・、] ?${SMALL_NUMBER}日| ?~)`;

@@ -1,0 +1,77 @@
+import { splitWords } from './wordList';
+
+/** The longest of these at the end of a heading is its document type. */
+export const DOCUMENT_TYPES = splitWords(`
+  契約書 覚書 合意書 協定書 念書 誓約書 確約書 同意書 承諾書 承認書 確認書 示談書 和解書 協議書 約定書
+  証書 遺言書 委任状 約款 特約 規約 細則 規則 規程 規定 定款 会則 協定 要領 要綱
+  重要事項説明書 説明書 告知書 申込書 申請書 依頼書 届出書 申出書 申立書 申告書 申入書 要望書 承諾願
+  請求書 領収書 領収証 受領書 受領証 預り証 預かり証 預り書 借用書 見積書 納品書 注文書 発注書 請書
+  明細書 計算書 精算書 清算書 内訳書 納付書 払込票 払込取扱票 検針票 伝票 仕訳帳 元帳 出納帳 通帳
+  決算書 予算書 収支表 貸借対照表 試算表 予定表 一覧表 集計表 工程表 料金表 管理表 目録 レントロール
+  通知書 通知 通告書 催告書 督促状 警告書 決定書 指示書 命令書 回答書 照会書 案内書 送付状 送付書
+  送信票 送信状 案内状 挨拶状 礼状 訴状 答弁書 調書 判決 お知らせ 案内 お願い お詫び 回覧
+  報告書 調査書 診断書 評価書 鑑定書 査定書 意見書 成績書 計画書 提案書 企画書 仕様書 概要書 設計書
+  点検票 点検表 記録表 記録票 記録簿 記録 調査票 検査表 結果表 総括表 チェックリスト チェックシート
+  日報 週報 月報 日誌 議事録 議案書 行使書 出席票 稟議書 決裁書 伺書 復命書 始末書 顛末書 理由書
+  証明書 保証書 引渡書 完了届 許可書 許可証 認定書 認可書 免許証 登録証 修了証 確認済証 検査済証
+  登記済証 権利証 登記識別情報 要約書 謄本 抄本 住民票 名寄帳 保険証券 証券 保険証 加入者証
+  図面 平面図 立面図 断面図 配置図 測量図 設計図 竣工図 施工図 間取図 間取り図 案内図 系統図 詳細図 公図
+  台帳 名簿 出勤簿 管理簿 受付簿 受付票 履歴書 経歴書 辞令 源泉徴収票 離職票 タイムカード
+  届 願 マニュアル 手順書 しおり アンケート メモ パンフレット カタログ 資料
+`);
+
+/** Endings that make a heading of an unlisted type. */
+export const HEADING_ENDINGS = splitWords(`
+  書 証 票 状 簿 表 帳 録 図 券 届 願 綴 について の件 一覧 明細 報告 結果 計画 概要 契約 申請 申込 予算
+  決算 履歴 内訳 連絡 あいさつ 挨拶 注意 注意事項 だより 便り 手引 手引き シート リスト カード レポート
+  予算案 写真 書面 情報 御礼 依頼 見積 見積り 見積もり 予定 控 募集
+`);
+
+/** The type of a heading that ends in the key, where the key itself is not a type. */
+export const TYPE_BY_HEADING_ENDING: Readonly<Record<string, string>> = {
+  契約: '契約書',
+  報告: '報告書',
+  明細: '明細書',
+  申請: '申請書',
+  申込: '申込書',
+  見積: '見積書',
+  見積り: '見積書',
+  見積もり: '見積書',
+  計画: '計画書',
+  予算: '予算書',
+  予算案: '予算書',
+  決算: '決算書',
+  一覧: '一覧表',
+  証明: '証明書',
+  について: 'お知らせ',
+};
+
+/** Upper case, as English headings are compared. */
+export const ENGLISH_DOCUMENT_TYPES = splitWords(`
+  AGREEMENT CONTRACT LEASE INVOICE RECEIPT QUOTATION ESTIMATE STATEMENT REPORT NOTICE CERTIFICATE
+  APPLICATION MINUTES MEMORANDUM ORDER POLICY WARRANTY DEED
+`);
+
+/** Lines that end like a heading but are a stamp, a field label or a section of a form. */
+export const NON_HEADINGS = splitWords(`
+  必要書類 添付書類 添付資料 別表 付表 代表 発表 公表 司法書 行政書 秘書 図書 頭書 文書 前書 肩書 但書
+  但し書 清書 保証 連帯保証 認証 検証 登録 現状 形状 症状 原状 契約 新規契約 内訳 明細 概要 結果 特約
+  記録 控 お客様控 本人控 貸主控 借主控 会社控 契約者控 事業主控 注意 ご注意 注意事項 情報 予定 写真
+  連絡 履歴 資料 回覧 意図 重要 物件概要 建物概要 工事概要 物件情報 契約者情報 個人情報 請求明細
+  請求内訳 点検結果 検査結果 調査結果 内容証明 配達証明 証券 規定 依頼 募集
+`);
+
+/** For a page without a heading: a type applies when all of its patterns occur on the page. */
+export const BODY_TYPE_CUES: readonly { docType: string; patterns: readonly RegExp[] }[] = [
+  { docType: '議事録', patterns: [/議案/, /議長|可決|承認された/] },
+  { docType: '請求書', patterns: [/[ご御]請求(?:申し上げ|いたし|金額|額)/] },
+  { docType: '領収書', patterns: [/(?:領収|受領)(?:いた|致)?しました/, /[円¥]/] },
+  { docType: '見積書', patterns: [/[お御]見積も?り?(?:申し上げ|いたし|金額)/] },
+  { docType: '規約', patterns: [/第.{1,3}条/, /区分所有者|組合員/] },
+  { docType: '契約書', patterns: [/第.{1,3}条/, /本契約|この契約|甲(?:は|及び|に)|乙は/] },
+  { docType: '手紙', patterns: [/拝啓|謹啓|前略/, /敬具|敬白|草々|かしこ/] },
+  {
+    docType: 'メモ',
+    patterns: [/(?:TEL|電話)(?:あり|有|済|する)|→|折り?返し|要確認|伝言/, /さん|連絡/],
+  },
+];

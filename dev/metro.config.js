@@ -1,0 +1,12 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source lies outside this workspace.
+config.watchFolders = [path.resolve(__dirname, '..')];
+// expo-sqlite runs SQLite as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -20,7 +20,7 @@ export const ERAS: readonly Era[] = [
     startDate: '2019-05-01',
     firstYear: 2019,
     maxEraYear: 99,
-    aliases: ['今和', '合和', '命和', '令利', '令'],
+    aliases: ['今和', '合和', '命和', '信和', '令利', '令'],
   },
   {
     japaneseName: '平成',

@@ -1,4 +1,9 @@
-import { resolveDateParts, type DateParts, type ExtractedDate } from './dateParts';
+import {
+  resolveDateParts,
+  type DateNotation,
+  type DateParts,
+  type ExtractedDate,
+} from './dateParts';
 import { DAY_FIRST_NOTATION, MONTH_FIRST_NOTATION } from './englishNotations';
 import { JAPANESE_NOTATION, YEAR_RANGE_START_NOTATION } from './japaneseNotation';
 import {
@@ -8,6 +13,7 @@ import {
   YEAR_LAST_NOTATION,
 } from './numericNotations';
 import { readRelativeDate } from './readRelativeDate';
+import { createShortYearNotation } from './shortYearNotation';
 
 export interface DateMention {
   date: ExtractedDate;
@@ -35,32 +41,38 @@ const NOTATIONS = [
 const CONTEXT_LENGTH = 32;
 const MAX_RELATIVE_DATE_DISTANCE = 160;
 
-/** Returns the matches of all notations by position, the longest first. */
-function matchNotations(text: string): NotationMatch[] {
-  const matches: NotationMatch[] = [];
-  for (const { pattern, readParts } of NOTATIONS) {
-    for (const match of text.matchAll(pattern)) {
-      const startIndex = match.index;
-      const endIndex = startIndex + match[0].length;
-      const parts = readParts(match.groups ?? {}, {
-        before: text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex),
-        after: text.slice(endIndex, endIndex + CONTEXT_LENGTH),
-      });
-      matches.push({ parts, startIndex, endIndex });
-    }
-  }
-  return matches.sort(
-    (left, right) => left.startIndex - right.startIndex || right.endIndex - left.endIndex,
-  );
+function matchNotation(text: string, { pattern, readParts }: DateNotation): NotationMatch[] {
+  return Array.from(text.matchAll(pattern), (match) => {
+    const startIndex = match.index;
+    const endIndex = startIndex + match[0].length;
+    const parts = readParts(match.groups ?? {}, {
+      before: text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex),
+      after: text.slice(endIndex, endIndex + CONTEXT_LENGTH),
+    });
+    return { parts, startIndex, endIndex };
+  });
 }
 
+/** Of overlapping matches, the first and then the longest stays. */
 function removeOverlaps(matches: readonly NotationMatch[]): NotationMatch[] {
   let endIndex = 0;
-  return matches.filter((match) => {
-    if (match.startIndex < endIndex) return false;
-    endIndex = match.endIndex;
-    return true;
-  });
+  return [...matches]
+    .sort((left, right) => left.startIndex - right.startIndex || right.endIndex - left.endIndex)
+    .filter((match) => {
+      if (match.startIndex < endIndex) return false;
+      endIndex = match.endIndex;
+      return true;
+    });
+}
+
+function matchAllNotations(text: string): NotationMatch[] {
+  const matches = removeOverlaps(NOTATIONS.flatMap((notation) => matchNotation(text, notation)));
+  const pageYears = new Set(
+    matches.flatMap(({ parts }) => (parts && resolveDateParts(parts) ? parts.year : [])),
+  );
+  const shortYearMatches = matchNotation(text, createShortYearNotation([...pageYears]));
+  // An unresolved short year may still be the end of a range, so it hides nothing.
+  return removeOverlaps([...matches, ...shortYearMatches.filter(({ parts }) => parts)]);
 }
 
 /** Returns the date of `match` and the dates before `limitIndex` that are written relative to it. */
@@ -84,7 +96,7 @@ function readDateChain(text: string, match: NotationMatch, limitIndex: number): 
 
 /** `compactText` has passed through `normalizePageText` and `removeJapaneseSpaces`. */
 export function findDateMentions(compactText: string): DateMention[] {
-  const matches = removeOverlaps(matchNotations(compactText));
+  const matches = matchAllNotations(compactText);
   return matches.flatMap((match, index) =>
     readDateChain(compactText, match, matches[index + 1]?.startIndex ?? compactText.length),
   );

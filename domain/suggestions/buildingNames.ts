@@ -4,6 +4,7 @@ import { DOCUMENT_TYPES } from './vocabulary/documentTypes';
 import {
   BUILDING_SUFFIXES,
   BUILDING_WORDS,
+  COMMON_LOANWORDS,
   COMPANY_FORMS,
   COMPANY_SUFFIXES,
   ENGLISH_BUILDING_WORDS,
@@ -12,6 +13,7 @@ import {
   HIRAGANA_NAME_WORDS,
   LOCATION_LABELS,
   NAME_TERMINATORS,
+  NON_PLACE_CHARACTERS,
   PROPERTY_LABELS,
 } from './vocabulary/properties';
 import { buildAlternation } from './vocabulary/wordList';
@@ -41,7 +43,7 @@ const GENERIC_NAME = new RegExp(
 );
 
 /** A room, floor, wing, term or date: 302号室, 一〇二号, 3階, A棟, A-203, 第24期, 4月分. */
-const UNIT = `第?(?:\\d+|${KANJI_NUMERAL}+) ?(?:号(?!館)|階|期|回|年|月|室|区画|号?棟|F\\b)|(?<![A-Za-z])[A-Z](?:棟|号|-?\\d{2,4})|[東西南北]棟|\\d{3,}|\\d+[-/.,]\\d`;
+const UNIT = `第?(?:\\d+|${KANJI_NUMERAL}+) ?(?:号(?!館)|階|期|回|年|月(?!極)|室|区画|号?棟|F\\b)|(?<![A-Za-z])[A-Z](?:棟|号|-?\\d{2,4})|[東西南北]棟|\\d{3,}|\\d+[-/.,]\\d`;
 const NAME_END = new RegExp(
   `${UNIT}|${buildAlternation([...NAME_TERMINATORS, ...DOCUMENT_TYPES.filter((type) => type.length > 2)])}`,
 );
@@ -71,15 +73,30 @@ const LEADING_LABEL = buildAlternation(
 );
 /** What runs into a name when OCR drops spaces: a label, a lot number, a fiscal year. */
 const LEADING_NOISE = new RegExp(
-  `^(?:${LEADING_LABEL}|.*(?:丁目|番地|\\d番(?!館)|年度|月分)(?:[\\d番号]*)|\\d+号?(?!番館|号館)|仮称)+`,
+  `^(?:${LEADING_LABEL}|[^ァ-ヺ]{0,24}(?:丁目|番地|\\d番(?!館)|年度|月分|[場件物]名)(?:[\\d番号]*)|\\d+号?(?!番館|号館)|仮称)+`,
 );
 const CONTINUATION = new RegExp(
   `^(?:[IVX]{1,4}|第?(?:\\d|${KANJI_NUMERAL})(?:番館|号館)|[東西南北本新別]館|アネックス|${BUILDING_SUFFIX})$`,
 );
+const NAME_SHAPE = new RegExp(
+  `^(?:第.)?(?<loanword>(?:${KATAKANA}|・){3,}|[A-Z][a-z]{3,}(?: [A-Z][a-z]+)*)(?<place>[^ァ-ヺ]{0,8}|.{1,8}${KATAKANA}{3,})$`,
+);
+const COMMON_LOANWORD = new RegExp(buildAlternation(COMMON_LOANWORDS));
+const NON_PLACE_CHARACTER = new RegExp(`[${NON_PLACE_CHARACTERS}]`);
 const KATAKANA_ONLY = new RegExp(`^(?:${KATAKANA}|・)+$`);
 
 export function hasBuildingWord(name: string): boolean {
   return HAS_BUILDING_WORD.test(name) && !FALSE_BUILDING_WORD.test(name);
+}
+
+/** Most names without a building word are a loanword and a place: レオーネ西船橋, Brillant桜新町. */
+export function hasNameShape(name: string): boolean {
+  const { loanword = '', place = '' } = NAME_SHAPE.exec(name)?.groups ?? {};
+  return loanword !== '' && !COMMON_LOANWORD.test(loanword) && !NON_PLACE_CHARACTER.test(place);
+}
+
+export function isNameLike(name: string): boolean {
+  return hasBuildingWord(name) || hasNameShape(name);
 }
 
 export function isCompanyName({ name, before, after }: NameMatch): boolean {

@@ -1,8 +1,8 @@
 import {
   BODY_TYPE_CUES,
   DOCUMENT_TYPES,
-  ENGLISH_DOCUMENT_TYPES,
   HEADING_ENDINGS,
+  TYPE_BY_ENGLISH_WORD,
   TYPE_BY_HEADING_ENDING,
 } from './vocabulary/documentTypes';
 import { OLD_GLYPH_PAIRS } from './vocabulary/glyphs';
@@ -16,7 +16,11 @@ const KNOWN_TYPE_ANYWHERE = new RegExp(KNOWN_TYPE, 'g');
 const MAPPED_ENDING = new RegExp(`${buildAlternation(Object.keys(TYPE_BY_HEADING_ENDING))}$`);
 const HEADING_ENDING = new RegExp(`.${buildAlternation(HEADING_ENDINGS)}$`);
 const UNLISTED_TYPE = /[一-龠]{1,2}[書証票状簿表帳録図券]$/;
-const ENGLISH_TYPE = new RegExp(`\\b${buildAlternation(ENGLISH_DOCUMENT_TYPES)}\\b`, 'gi');
+const ENGLISH_TYPE = new RegExp(
+  `\\b${buildAlternation(Object.keys(TYPE_BY_ENGLISH_WORD))}\\b`,
+  'gi',
+);
+const ENGLISH_HEADING = /^[A-Z][A-Za-z'-]*(?: (?:[A-Z][A-Za-z'-]*|of|for|to|and|&)){0,6}$/;
 /** What may follow the type in a heading: 証明書(建物), 報告書(案), 契約書控, 規約 第3版. */
 const QUALIFIER =
   /(?:\([^()]*\)|[【〔[<][^【〔[<]*[】〕\]>]|控え?|写し?|綴り?|案|正本|副本|原本|その\d|第?\d+版|改[訂定正]版)$/;
@@ -27,10 +31,10 @@ export function getHeadingStem(heading: string): string {
   return modernHeading.replace(QUALIFIER, '').trim().replace(QUALIFIER, '').trim();
 }
 
+/** An English heading is a few words in capitals or title case, without a number. */
 function findEnglishType(stem: string): string {
-  const isEnglish = /^[ -~]+$/.test(stem) && stem.split(' ').length <= 7;
-  const type = (isEnglish && stem.match(ENGLISH_TYPE)?.pop()) || '';
-  return type.charAt(0).toUpperCase() + type.slice(1).toLowerCase();
+  const word = ENGLISH_HEADING.test(stem) ? stem.match(ENGLISH_TYPE)?.pop() : undefined;
+  return TYPE_BY_ENGLISH_WORD[word?.toLowerCase() ?? ''] ?? '';
 }
 
 export function hasKnownType(stem: string): boolean {

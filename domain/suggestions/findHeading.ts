@@ -1,10 +1,12 @@
 import { findDateMentions } from '@/domain/dates/findDateMentions';
 import { removeJapaneseSpaces } from '@/domain/dates/normalizePageText';
 
+import { cutAtNameEnd, isNameLike, isSpecificName } from './buildingNames';
 import { getHeadingStem, hasHeadingEnding, hasKnownType } from './classifyDocument';
 import type { PageLine } from './splitPageLines';
-import { DOCUMENT_TYPES, NON_HEADINGS } from './vocabulary/documentTypes';
+import { HEADING_SUBJECTS, NON_HEADINGS } from './vocabulary/documentTypes';
 import { MISREAD_HEADING_ENDING } from './vocabulary/glyphs';
+import { buildAlternation } from './vocabulary/wordList';
 
 const MAX_LINE_COUNT = 60;
 const MAX_HEADING_LENGTH = 48;
@@ -22,23 +24,30 @@ const DECORATION = /^[\s■□◆◇●○◎★☆*=~_|\-・]+|[\s■□◆◇�
 const ENCLOSED = /^[【〔[<《〈「『≪]([^【〔[<《〈「『≪]+)[】〕\]>》〉」』≫]$/;
 const LEADING_STAMP =
   /^[【〔[(<](?:重要|至急|回覧|親展|秘|再送|写|控|別紙\d?|様式[^)】]*)[】〕\])>] ?/;
-const SUBJECT_LABEL = /^(?:件名|表題|標題|題名|Subject|Re)(?: ?: ?| )/i;
+const SUBJECT_LABEL =
+  /^(?:件名|表題|標題|題名|図面名称?|図名|書類名|文書名|Subject|Re)(?: ?: ?| )/i;
 const FORM_NUMBER =
   /^\(?(?:別記)?(?:様式第?[\d一二三四五六七八九十]+号?|第[\d一二三四五六七八九十]+号様式)(?:の\d+)?(?: ?\([^()]*\))?\)? ?/;
 const TRAILING_REFERENCE =
   / ?(?:\bNo\b|第 ?[\dA-Z-]+ ?号$|(?:発行|作成|請求)日|[^ ]{0,4}番号|\(?\d+ ?\/ ?\d+\)?(?:頁|ページ)?$).*$/i;
+const PARTY_FIELD = /(?:管理組合|御中|様|殿|各位|号室?)$|株式会社|有限会社/;
 const ENGLISH_GLOSS = /(?<=[^ -~]) ?\/? ?[A-Za-z][A-Za-z ]{5,}$/;
 
 const SENTENCE =
   /。|(?:ます|です|ました|ません|ください|下さい|する|した|こと|とおり|通り)[.,、]?$|[はがも]、|以下「/;
 const LIST_ITEM =
-  /^(?:第.{1,4}(?:条|章|節|号議案)|[※注]|\(?\d{1,2}[.) ]|[一二三四五六七八九十]、|\([^()]+\)$)/;
+  /^(?:第.{1,4}(?:条|章|節|号議案)|※|注[\d):]|\(?\d{1,2}[.) ]|[一二三四五六七八九十]、|\([^()]+\)$)/;
+/** Contract No. 12 is a field, unlike INVOICE No. 12. */
+const ENGLISH_NUMBER_FIELD = /^[A-Z][a-z]+ (?:No|Number|Date|Term|Period)\b/;
 const FIELD_VALUE =
   /:|^(?:添付|必要書類|提出書類|持参|同封|送付書類|備考|摘要|但し?|件名|品名|工事名|内容|別紙の|別添の|上記|下記)|\d,\d{3}/;
 const BODY_TEXT = /。|^第.{1,3}条|^記$/;
 
 const NON_HEADING_SET = new Set(NON_HEADINGS);
-const DOCUMENT_TYPE_SET = new Set(DOCUMENT_TYPES);
+const WRAPPED_START = new RegExp(
+  `^[^\\d]*(?:[の兼・]|に(?:関する|係る|伴う|基づく)|及び|および|${buildAlternation(HEADING_SUBJECTS)})$`,
+);
+const WRAPPED_END = /^(?:兼|及び|の|に(?:関する|ついて|係る))/;
 
 function removeFullDates(text: string): string {
   const fullDates = findDateMentions(text).filter(({ date }) => date.precision === 'day');
@@ -66,6 +75,21 @@ function cleanHeading(text: string): string {
   return heading.trim().replace(MISREAD_HEADING_ENDING, '書');
 }
 
+/** A property, a company or an addressee in a field of its own is not part of the heading. */
+function removeLeadingName(text: string): string {
+  if (/^[ -~]+$/.test(text) || FIELD_VALUE.test(text) || LIST_ITEM.test(text)) return text;
+  const fields = text.split(' ');
+  const nameFieldCount = fields.slice(0, -1).map(isNameField).lastIndexOf(true) + 1;
+  return fields.slice(nameFieldCount).join(' ');
+}
+
+function isNameField(field: string): boolean {
+  return (
+    PARTY_FIELD.test(field) ||
+    (isNameLike(field) && isSpecificName(field) && cutAtNameEnd(field) === field)
+  );
+}
+
 /** Returns null when `heading` cannot be a heading. */
 function scoreWording(heading: string): number | null {
   if (heading.length < 2 || heading.length > MAX_HEADING_LENGTH) return null;
@@ -83,8 +107,9 @@ interface HeadingCandidate {
 
 /** The whole line, or failing that its first field, as in 請求書 株式会社山田. */
 function readCandidate({ text, isLetterSpaced }: PageLine): HeadingCandidate | null {
+  if (ENGLISH_NUMBER_FIELD.test(text)) return null;
   const subject = text.replace(SUBJECT_LABEL, '');
-  const heading = cleanHeading(subject);
+  const heading = cleanHeading(removeLeadingName(subject));
   const score = scoreWording(heading);
   if (score !== null) {
     const subjectScore = subject === text ? 0 : SCORES.sharesLine;
@@ -98,11 +123,9 @@ function readCandidate({ text, isLetterSpaced }: PageLine): HeadingCandidate | n
     : null;
 }
 
-/** A heading that wraps: 定期建物賃貸借契約に関する / 説明書, 納税通知書兼 / 領収証書. */
+/** A heading that wraps: 建物賃貸借 / 契約書, 納税通知書兼 / 領収証書. */
 function joinWrappedHeading(heading: string, previousText: string): string {
-  const isWrapped =
-    /(?:[の兼・]|に関する|に係る|に伴う|に基づく|及び|および)$/.test(previousText) ||
-    (/^(?:兼|及び|の|に(?:関する|ついて|係る))/.test(heading) && !DOCUMENT_TYPE_SET.has(heading));
+  const isWrapped = WRAPPED_START.test(previousText) || WRAPPED_END.test(heading);
   const joinedHeading = previousText + heading;
   return isWrapped && scoreWording(joinedHeading) !== null ? joinedHeading : heading;
 }

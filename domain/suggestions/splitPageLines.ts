@@ -12,7 +12,7 @@ export interface PageLine {
 /** Headings and labelled fields are short, and the bound keeps every per-line rule linear. */
 const MAX_LINE_LENGTH = 160;
 const LETTER_SPACED_RUN = /(?<![^ ])[^ !-~](?: [^ !-~])+(?![^ :])/g;
-const SPACED_DIGITS = /(?<![\d,.-])\d{1,3}(?: \d){1,3}(?= ?号)/g;
+const SPACED_DIGITS = /(?<![\d,.A-Z-])\d{1,2}(?: \d){1,3}(?= ?[号番])/g;
 const MISREAD_LONG_VOWEL = /(?<=[ァ-ヶ])[一-](?=[ァ-ヶ])/g;
 const SPLIT_KATAKANA = /(?<=[ァ-ヶー]) (?=[ンーッャュョァィゥェォ])/g;
 

@@ -24,7 +24,7 @@ export const DOCUMENT_TYPES = splitWords(`
 export const HEADING_ENDINGS = splitWords(`
   書 証 票 状 簿 表 帳 録 図 券 届 願 綴 について の件 一覧 明細 報告 結果 計画 概要 契約 申請 申込 予算
   決算 履歴 内訳 連絡 あいさつ 挨拶 注意 注意事項 だより 便り 手引 手引き シート リスト カード レポート
-  予算案 写真 書面 情報 御礼 依頼 見積 見積り 見積もり 予定 控 募集
+  予算案 説明 写真 書面 情報 御礼 依頼 見積 見積り 見積もり 予定 控 募集
 `);
 
 /** The type of a heading that ends in the key, where the key itself is not a type. */
@@ -43,13 +43,37 @@ export const TYPE_BY_HEADING_ENDING: Readonly<Record<string, string>> = {
   決算: '決算書',
   一覧: '一覧表',
   証明: '証明書',
+  説明: '説明書',
   について: 'お知らせ',
 };
 
-/** Upper case, as English headings are compared. */
-export const ENGLISH_DOCUMENT_TYPES = splitWords(`
-  AGREEMENT CONTRACT LEASE INVOICE RECEIPT QUOTATION ESTIMATE STATEMENT REPORT NOTICE CERTIFICATE
-  APPLICATION MINUTES MEMORANDUM ORDER POLICY WARRANTY DEED
+/** English headings get the Japanese type, so that one search finds both. */
+export const TYPE_BY_ENGLISH_WORD: Readonly<Record<string, string>> = {
+  agreement: '契約書',
+  contract: '契約書',
+  lease: '契約書',
+  invoice: '請求書',
+  receipt: '領収書',
+  quotation: '見積書',
+  estimate: '見積書',
+  statement: '明細書',
+  report: '報告書',
+  notice: '通知書',
+  certificate: '証明書',
+  application: '申込書',
+  minutes: '議事録',
+  memorandum: '覚書',
+  order: '注文書',
+  policy: '保険証券',
+  warranty: '保証書',
+  deed: '証書',
+  attorney: '委任状',
+};
+
+/** Words that cannot end a heading but lead into its type: 建物賃貸借 / 契約書. */
+export const HEADING_SUBJECTS = splitWords(`
+  賃貸借 貸借 売買 請負 委託 受託 媒介 設定 保証 使用 利用 譲渡 贈与 雇用 更新 変更 解約 解除 合意 重要事項
+  点検 検査 調査 結果 完了 業務 収支 決算 総会 理事会 納税 課税 精算 設備等 保守 修繕 登記事項 全部事項
 `);
 
 /** Lines that end like a heading but are a stamp, a field label or a section of a form. */
@@ -58,7 +82,7 @@ export const NON_HEADINGS = splitWords(`
   但し書 清書 保証 連帯保証 認証 検証 登録 現状 形状 症状 原状 契約 新規契約 内訳 明細 概要 結果 特約
   記録 控 お客様控 本人控 貸主控 借主控 会社控 契約者控 事業主控 注意 ご注意 注意事項 情報 予定 写真
   連絡 履歴 資料 回覧 意図 重要 物件概要 建物概要 工事概要 物件情報 契約者情報 個人情報 請求明細
-  請求内訳 点検結果 検査結果 調査結果 内容証明 配達証明 証券 規定 依頼 募集
+  請求内訳 点検結果 検査結果 調査結果 内容証明 配達証明 証券 規定 依頼 募集 説明
 `);
 
 /** For a page without a heading: a type applies when all of its patterns occur on the page. */

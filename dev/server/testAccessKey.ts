@@ -1,0 +1,2 @@
+/** Accepted only by `npm run dev:server`, and never written to its database. */
+export const TEST_ACCESS_KEY = 'tanafuda-test-key';

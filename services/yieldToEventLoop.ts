@@ -1,0 +1,4 @@
+/** Lets touches and rendering run between the pages of long work. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

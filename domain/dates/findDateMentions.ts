@@ -4,7 +4,12 @@ import {
   type DateParts,
   type ExtractedDate,
 } from './dateParts';
-import { DAY_FIRST_NOTATION, MONTH_FIRST_NOTATION } from './englishNotations';
+import {
+  DAY_FIRST_NOTATION,
+  MONTH_FIRST_NOTATION,
+  RANGE_START_NOTATION,
+  YEAR_FIRST_NOTATION,
+} from './englishNotations';
 import { JAPANESE_NOTATION, YEAR_RANGE_START_NOTATION } from './japaneseNotation';
 import {
   COMPACT_NOTATION,
@@ -37,6 +42,8 @@ const NOTATIONS = [
   SPACED_NOTATION,
   MONTH_FIRST_NOTATION,
   DAY_FIRST_NOTATION,
+  YEAR_FIRST_NOTATION,
+  RANGE_START_NOTATION,
 ];
 const CONTEXT_LENGTH = 32;
 const MAX_RELATIVE_DATE_DISTANCE = 160;

@@ -22,12 +22,12 @@ const YEAR_MARK = `(?=${GAP}年| ?[(\\[〔][^\\n]{2,10}[)\\]〕]年)(?:${GAP}年
 const MONTH = `[/.,、の]?${GAP}(?<month>正|${SMALL_NUMBER})${GAP}月`;
 const NUMBERED_DAY = `(?<day>${SMALL_NUMBER})${GAP}${DAY_MARK}(?!間(?!取)|あたり|当たり)`;
 /** The start of 4月1~7日, or a typed date without its last character. */
-const UNMARKED_DAY = `(?<unmarkedDay>${SMALL_NUMBER})(?=$| ?[~\\-・、] ?${SMALL_NUMBER}日| ?~)`;
+const UNMARKED_DAY = `(?<unmarkedDay>${SMALL_NUMBER})(?=$| ?[~\\-・、,] ?${SMALL_NUMBER}日| ?~)`;
 const NAMED_DAY = `(?<lastDay>${LAST_DAY})|(?<firstDay>${FIRST_DAY})`;
 const DAY = `[/.の]?${GAP}(?:${NUMBERED_DAY}|${NAMED_DAY}|${UNMARKED_DAY})`;
 /** The start of 2018年4~6月. */
 const UNMARKED_MONTH = `(?<unmarkedMonth>${SMALL_NUMBER})(?= ?[~\\-・、] ?${SMALL_NUMBER}月)`;
-const NEW_YEARS_DAY = '(?<newYearsDay>元日|元旦)';
+const NEW_YEAR_DAYS = '(?<newYearsDay>元日|元旦)|(?<newYearsEve>大晦日)';
 
 const TRUE_KANJI_DIGIT = new RegExp(`(?!ー)[${KANJI_DIGITS}${KANJI_TENS}]`);
 const NUMERAL = `[0-9${KANJI_DIGITS}${KANJI_TENS}〇○]`;
@@ -62,6 +62,7 @@ function readJapaneseDate(groups: MatchGroups, { after }: MatchContext): DatePar
   if (!yearParts || isDashedBlank(groups)) return null;
   if (glossParts && glossParts.year !== yearParts.year) return null;
   if (groups.newYearsDay) return { ...yearParts, month: 1, day: 1 };
+  if (groups.newYearsEve) return { ...yearParts, month: 12, day: 31 };
 
   const isFiscalYear = Boolean(groups.fiscalMark ?? groups.glossFiscalMark);
   // 一 or ー before an Arabic digit or an era is a misread 〜, not the start of a damaged part.
@@ -71,7 +72,7 @@ function readJapaneseDate(groups: MatchGroups, { after }: MatchContext): DatePar
     if (isFiscalYear) return { ...yearParts, isFiscalYear };
     // A one-character era needs a month: 政令3年 and 公平1年 are not dates.
     const isAmbiguousEra = /^[令平昭a-z]$/.test(groups.era ?? '');
-    const isDuration = /^(?:間|保証|以内)/.test(after);
+    const isDuration = /^(?:間|保証|以内|代(?![表理金]))/.test(after);
     return isAmbiguousEra || isDuration || DAMAGED_MONTH.test(remainder) ? null : yearParts;
   }
 
@@ -86,7 +87,7 @@ function readJapaneseDate(groups: MatchGroups, { after }: MatchContext): DatePar
 /** 令和8年5月20日, 二〇〇九年十月, 平成30年度 and the like. */
 export const JAPANESE_NOTATION: DateNotation = {
   pattern: new RegExp(
-    `${YEAR}${YEAR_MARK}(?:${MONTH}(?:${DAY})?|${NEW_YEARS_DAY}|${UNMARKED_MONTH})?`,
+    `${YEAR}${YEAR_MARK}(?:${MONTH}(?:${DAY})?|${NEW_YEAR_DAYS}|${UNMARKED_MONTH})?`,
     'g',
   ),
   readParts: readJapaneseDate,

@@ -6,10 +6,13 @@ import { COUNTER, ERA_NAME, LAST_DAY } from './patternParts';
 
 const NUMBER = '(?:\\d[\\dOo]?|[Oo]\\d)';
 const SEPARATOR = '[/.\\-・,、ー]';
-const WESTERN_YEAR = '(?<![\\dA-Za-z])(?<westernYear>[12][\\dOo]{3})';
+/** OCR drops the 〜 of a range, so that a year may directly follow the previous date. */
+const YEAR_START = '(?:(?<![\\dA-Za-z])|(?<=\\d{4}[/.]\\d\\d?[/.]\\d\\d?))';
+const NUMBER_END = '(?:(?!\\d)|(?=[12]\\d{3}[/.]\\d))';
+const WESTERN_YEAR = `${YEAR_START}(?<westernYear>[12][\\dOo]{3})`;
 const YEAR = `(?:(?<era>${ERA_NAME})[ .]?(?<eraYear>元|${NUMBER})|${WESTERN_YEAR})`;
-const MONTH = `年? ?(?<monthSeparator>${SEPARATOR}) ?(?<month>${NUMBER})`;
-const DAY = `(?:(?<monthMark>月)/?| ?(?<daySeparator>${SEPARATOR}) ?)(?:(?<day>${NUMBER})(?!\\d)日?|(?<lastDay>${LAST_DAY}))`;
+const MONTH = `(?:年? ?(?<monthSeparator>${SEPARATOR}) ?|年(?=\\d\\d?/\\d))(?<month>${NUMBER})`;
+const DAY = `(?:(?<monthMark>月)/?| ?(?<daySeparator>${SEPARATOR}) ?)(?:(?<day>${NUMBER})${NUMBER_END}日?|(?<lastDay>${LAST_DAY}))`;
 
 const IDENTIFIER_LABEL =
   /(?:番号|コード|型式|型番|品番|品名|規格|地番|口座|電話|バージョン|版|[〒¥$#第]|\b(?:No|ID|TEL|FAX|Ver|Version|Rev|v)\b\.?) ?:? ?$/i;
@@ -39,8 +42,13 @@ function readYear({ era: eraName, eraYear, westernYear }: MatchGroups): DatePart
     : { year: parseNumeral(westernYear ?? '') };
 }
 
-function isPlausibleYearMonth(groups: MatchGroups, { after }: MatchContext): boolean {
-  if (groups.closingMonthMark) return true;
+function isWholeText({ before, after }: MatchContext): boolean {
+  return before === '' && after === '';
+}
+
+function isPlausibleYearMonth(groups: MatchGroups, context: MatchContext): boolean {
+  const { after } = context;
+  if (groups.closingMonthMark || (groups.westernYear && isWholeText(context))) return true;
   const hasDamagedDay = /^(?: ?[/.・,]|[A-Za-z]| \d\d?(?![\d,]))/.test(after);
   if (hasDamagedDay || STARTS_WITH_COUNTER.test(after.replace(/^分/, ''))) return false;
   const isLetterEra = groups.era?.length === 1;
@@ -51,7 +59,7 @@ function isPlausibleYearMonth(groups: MatchGroups, { after }: MatchContext): boo
 }
 
 function readSeparatedDate(groups: MatchGroups, context: MatchContext): DateParts | null {
-  const separator = groups.monthSeparator ?? '';
+  const separator = groups.monthSeparator ?? '/';
   const isHyphenated = classifySeparator(separator) === '-';
   if (isPartOfCode(separator, context)) return null;
   // 小平3-4-1 and 本町2007-11-2 are addresses.
@@ -101,8 +109,7 @@ export const YEAR_LAST_NOTATION: DateNotation = {
 };
 
 function readUnseparatedDate(groups: MatchGroups, context: MatchContext): DateParts | null {
-  const isWholeText = context.before === '' && context.after === '';
-  if (!isWholeText && !DATE_LABEL.test(context.before)) return null;
+  if (!isWholeText(context) && !DATE_LABEL.test(context.before)) return null;
   return { ...readYear(groups), month: Number(groups.month), day: Number(groups.day) };
 }
 

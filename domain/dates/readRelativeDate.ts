@@ -26,7 +26,7 @@ const DAY = `(?:(?<day>${SMALL_NUMBER})${DAY_MARK}|(?<lastDay>${LAST_DAY}))`;
 const JAPANESE_END = new RegExp(`^(?<gap>${CONNECTOR})${YEAR}?${GAP}${MONTH}?${GAP}${DAY}?`);
 
 const NUMERIC_END = new RegExp(
-  `^(?<gap>${CONNECTOR})(?:(?:(?<shortYear>\\d\\d?)[/.])?(?<month>\\d\\d?)[/.])?(?<day>\\d\\d?)(?![\\d年月日]|[/.:,-]\\d|${COUNTER})`,
+  `^(?<gap>${CONNECTOR})(?:(?:(?<shortYear>\\d\\d?)[/.])?(?<month>\\d\\d?)(?:[/.]|(?<=~ ?\\d\\d)-))?(?<day>\\d\\d?)(?![\\d年月日]|[/.:,-]\\d| ?[A-Z][a-z]{2}|${COUNTER})`,
 );
 
 /** 同年5月1日 or 同月5日 further on, with no other date in between; 翌年 in the same sentence. */

@@ -26,6 +26,7 @@ export interface NameMatch {
 }
 
 const MAX_NAME_LENGTH = 40;
+const MIN_UNMARKED_NAME_LENGTH = 4;
 const KATAKANA = '[ァ-ヺー]';
 const KANJI = '[\\p{Script=Han}々]';
 const KANJI_NUMERAL = '[〇一二三四五六七八九十百壱弐参]';
@@ -73,13 +74,15 @@ const LEADING_LABEL = buildAlternation(
 );
 /** What runs into a name when OCR drops spaces: a label, a lot number, a fiscal year. */
 const LEADING_NOISE = new RegExp(
-  `^(?:${LEADING_LABEL}|[^ァ-ヺ]{0,24}(?:丁目|番地|\\d番(?!館)|年度|月分|[場件物]名)(?:[\\d番号]*)|\\d+号?(?!番館|号館)|仮称)+`,
+  `^(?:${LEADING_LABEL}|[^ァ-ヺ]{0,24}(?:丁目|番地|\\d番(?!館)|年度|月分|[場件物]名)(?:[\\d番号]*)|\\d+(?:号|F ?)?(?!番館|号館)|仮称)+`,
 );
 const CONTINUATION = new RegExp(
   `^(?:[IVX]{1,4}|第?(?:\\d|${KANJI_NUMERAL})(?:番館|号館)|[東西南北本新別]館|アネックス|${BUILDING_SUFFIX})$`,
 );
+const LOANWORD = `(?:${KATAKANA}|・){2,}|[A-Z][A-Za-z]{3,}(?: [A-Z][A-Za-z]+)*`;
 const NAME_SHAPE = new RegExp(
-  `^(?:第.)?(?<loanword>(?:${KATAKANA}|・){3,}|[A-Z][a-z]{3,}(?: [A-Z][a-z]+)*)(?<place>[^ァ-ヺ]{0,8}|.{1,8}${KATAKANA}{3,})$`,
+  `^(?<prefix>${KANJI}{0,5})(?<loanword>${LOANWORD})(?<place>[^ァ-ヺ]{0,8}|[^ァ-ヺ]{1,8}${KATAKANA}{3,})$`,
+  'u',
 );
 const COMMON_LOANWORD = new RegExp(buildAlternation(COMMON_LOANWORDS));
 const NON_PLACE_CHARACTER = new RegExp(`[${NON_PLACE_CHARACTERS}]`);
@@ -89,10 +92,18 @@ export function hasBuildingWord(name: string): boolean {
   return HAS_BUILDING_WORD.test(name) && !FALSE_BUILDING_WORD.test(name);
 }
 
-/** Most names without a building word are a loanword and a place: レオーネ西船橋, Brillant桜新町. */
+/** Whether `name` is a loanword with at most a place name around it, rather than a common noun. */
 export function hasNameShape(name: string): boolean {
-  const { loanword = '', place = '' } = NAME_SHAPE.exec(name)?.groups ?? {};
-  return loanword !== '' && !COMMON_LOANWORD.test(loanword) && !NON_PLACE_CHARACTER.test(place);
+  const { prefix = '', loanword = '', place = '' } = NAME_SHAPE.exec(name)?.groups ?? {};
+  if (name.length < MIN_UNMARKED_NAME_LENGTH || loanword === '') return false;
+  // Any capitalised English word has the shape of a loanword.
+  if (/^[ -~]+$/.test(name)) return false;
+  return !COMMON_LOANWORD.test(name) && !NON_PLACE_CHARACTER.test(prefix + place);
+}
+
+/** Most names without a building word are a loanword and then a place: レオーネ西船橋. */
+export function hasTypicalNameShape(name: string): boolean {
+  return hasNameShape(name) && /^[ァ-ヺー・A-Za-z]{3,}[一-龠ぁ-ん]{2}/.test(name);
 }
 
 export function isNameLike(name: string): boolean {

@@ -50,6 +50,7 @@ export function classifyHeading(heading: string): string {
   const stem = getHeadingStem(heading);
   return (
     KNOWN_TYPE_AT_END.exec(stem)?.[0] ??
+    KNOWN_TYPE_AT_END.exec(heading.replace(/\)$/, ''))?.[0] ??
     TYPE_BY_HEADING_ENDING[MAPPED_ENDING.exec(stem)?.[0] ?? ''] ??
     UNLISTED_TYPE.exec(stem)?.[0] ??
     heading.match(KNOWN_TYPE_ANYWHERE)?.pop() ??

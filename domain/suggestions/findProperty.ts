@@ -2,6 +2,7 @@ import {
   findNameRuns,
   hasBuildingWord,
   hasNameShape,
+  hasTypicalNameShape,
   isNameLike,
   type NameMatch,
 } from './buildingNames';
@@ -23,21 +24,23 @@ const SCORES = {
   ownersAssociation: 6,
   locationLabel: 4,
   buildingWord: 3,
+  typicalNameShape: 2,
   nameShape: 1,
   roomNumber: 2,
-  ownLine: 2,
-  repeated: 2,
+  ownLine: 1,
+  repeated: 1,
   minimum: 3,
 };
 
 const ROOM =
-  /^[ (」・]?(?:[A-Z東西南北\d]号?棟|(?:\d{1,2}階 ?)?(?:[A-Z]?-?\d{3,4}(?= ?(?:号|\)|$)| [^\d])|[A-Z\d〇一二三四五六七八九十]{1,4} ?号室))/;
+  /^[ (」・]?(?:[A-Z東西南北\d]号?棟|(?:\d{1,2}階 ?)?(?:[A-Z]?-?(?!19\d\d|20\d\d)\d{3,4}(?= ?(?:号|\)|$)| [^\d])|[A-Z\d〇一二三四五六七八九十]{1,4} ?号室))/;
 const RESIDENTS = /^ ?(?:(?:団地)?管理組合|自治会|ご?入居者|居住者|にお住まい|にご入居)/;
 const OWN_LINE_SUFFIX = /^[ )】」]*(?:$|御中|様|共用|第?\d+[期回]|管理規約|使用細則|.{0,8}工事)/;
 const NAME_LABEL = /(?:名称|物件|現場名?|建物)[ :]*$/;
 
 function scoreWording({ name, before, after }: NameMatch): number {
   if (hasBuildingWord(name)) return SCORES.buildingWord;
+  if (hasTypicalNameShape(name)) return SCORES.typicalNameShape;
   if (hasNameShape(name)) return SCORES.nameShape;
   // Any wording can be a name in front of 管理組合, or between a name label and a room.
   const isNamedByContext =

@@ -8,7 +8,7 @@ const ROOM_NUMBER = '(?<room>[A-Z]?-?\\d{1,4}|[〇一二三四五六七八九十
 const END_OF_NUMBER = '(?![\\d,./円年月-])';
 /** Straight after the name, three digits are a room even without 号室. */
 const UNIT_AFTER_NAME = new RegExp(
-  `^[ (」]{0,2}${WING}? ?(?:\\d{1,2}階 ?(?=\\d))?(?:第?${ROOM_NUMBER}(?: ?号(?![棟館])|(?<=\\d{3})${END_OF_NUMBER})|(?<floor>(?:地下|B)?\\d{1,2})(?:階(?!建)|F))?`,
+  `^[ (」]{0,2}${WING}? ?(?:\\d{1,2}階 ?(?=\\d))?(?:第?${ROOM_NUMBER}(?: ?号(?![棟館])|(?<=\\d{3})(?<!(?:19|20)\\d\\d)${END_OF_NUMBER})|(?<floor>(?:地下|B)?\\d{1,2})(?:階(?!建)|F))?`,
 );
 const LABELLED_ROOM = new RegExp(
   `(?:部屋番号|住戸番号|室番号|(?<!\\d ?)号室|部屋No\\.?|Room(?: No\\.?)?|Unit)[ :]{0,3}${ROOM_NUMBER}${END_OF_NUMBER}`,

@@ -18,6 +18,8 @@ const STARTS_WITH_LOCATION_LABEL = new RegExp(`${ITEM_MARKER}${LOCATION_LABEL}`)
 const ENDS_WITH_LOCATION_LABEL = new RegExp(
   `(?:^|[ (【[])${LOCATION_LABEL}(?:\\([^()]{1,10}\\))?[】\\] :|「]*$`,
 );
+const INTRODUCES_QUOTED_NAME =
+  /(?:住宅|建物|物件|マンション|アパート|ビル|通称|名称|所有の) ?[「『(]$/;
 const PARTY_ADDRESS_LABEL = new RegExp(
   `(?<!物件|建物|現場|場所)${buildAlternation(PARTY_ADDRESS_LABELS)}`,
 );
@@ -36,6 +38,7 @@ function getLeadingText({ before }: NameMatch, { previousText }: LineContext): s
 /** Whether the name stands under a label that says where something is or took place. */
 export function isLocationField(match: NameMatch, context: LineContext): boolean {
   return (
+    INTRODUCES_QUOTED_NAME.test(match.before) ||
     ENDS_WITH_LOCATION_LABEL.test(match.before || context.previousText) ||
     STARTS_WITH_LOCATION_LABEL.test(getLeadingText(match, context))
   );
@@ -45,7 +48,7 @@ export function isLocationField(match: NameMatch, context: LineContext): boolean
 export function isPartyAddress(match: NameMatch, context: LineContext, pageText: string): boolean {
   const { previousText, nextText } = context;
   const leadingText = getLeadingText(match, context);
-  if (PARTY_ADDRESS_LABEL.test(leadingText)) return true;
+  if (PARTY_ADDRESS_LABEL.test(leadingText) || /\dF $/.test(match.before)) return true;
   const isOffice = OFFICE_FLOOR.test(match.after);
   const isBesideCompany = COMPANY_FORM.test(previousText) || PARTY_LABEL.test(previousText);
   if (isOffice && isBesideCompany && /^(?:所在地|$)/.test(leadingText)) return true;

@@ -44,6 +44,18 @@ export const TYPE_BY_HEADING_ENDING: Readonly<Record<string, string>> = {
   一覧: '一覧表',
   証明: '証明書',
   説明: '説明書',
+  概要: '概要書',
+  写真: '写真',
+  履歴: '履歴',
+  結果: '報告書',
+  レポート: '報告書',
+  内訳: '内訳書',
+  予定: '予定表',
+  依頼: '依頼書',
+  リスト: '一覧表',
+  挨拶: '挨拶状',
+  あいさつ: '挨拶状',
+  連絡: 'お知らせ',
   について: 'お知らせ',
 };
 
@@ -82,7 +94,7 @@ export const NON_HEADINGS = splitWords(`
   但し書 清書 保証 連帯保証 認証 検証 登録 現状 形状 症状 原状 契約 新規契約 内訳 明細 概要 結果 特約
   記録 控 お客様控 本人控 貸主控 借主控 会社控 契約者控 事業主控 注意 ご注意 注意事項 情報 予定 写真
   連絡 履歴 資料 回覧 意図 重要 物件概要 建物概要 工事概要 物件情報 契約者情報 個人情報 請求明細
-  請求内訳 点検結果 検査結果 調査結果 内容証明 配達証明 証券 規定 依頼 募集 説明
+  請求内訳 点検結果 検査結果 調査結果 内容証明 配達証明 証券 規定 依頼 募集 説明 収入印紙 社外秘 株式会社 有限会社
 `);
 
 /** For a page without a heading: a type applies when all of its patterns occur on the page. */
@@ -96,6 +108,6 @@ export const BODY_TYPE_CUES: readonly { docType: string; patterns: readonly RegE
   { docType: '手紙', patterns: [/拝啓|謹啓|前略/, /敬具|敬白|草々|かしこ/] },
   {
     docType: 'メモ',
-    patterns: [/(?:TEL|電話)(?:あり|有|済|する)|→|折り?返し|要確認|伝言/, /さん|連絡/],
+    patterns: [/(?:TEL|電話)(?:あり|有|済|する)|にTEL|→|折り?返し|留守|伝言|[一-龠]さん/],
   },
 ];

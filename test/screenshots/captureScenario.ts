@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import type { Browser, Page } from 'playwright-core';
 
-import { createTranslator } from '../support/createTranslator';
+import { createI18n } from '@/locales/createI18n';
+
 import { openPreview } from '../browser/support/openPreview';
 import { renderContactSheet, type Screenshot } from './contactSheet';
 import type { Scenario } from './scenario';
@@ -52,7 +53,7 @@ export async function captureScenario(options: CaptureOptions) {
       page,
       controls,
       variant,
-      t: await createTranslator(variant.language),
+      t: createI18n(variant.language).t,
       capture,
       allowConsoleError: (pattern) => allowedErrorPatterns.push(pattern),
     });

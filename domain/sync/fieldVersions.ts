@@ -29,6 +29,11 @@ export function getLaterTimestamp(left: string, right: string): string {
   return left > right ? left : right;
 }
 
+/** Saturates, so that an entity that arrives with the highest valid `rev` stays valid. */
+function incrementRev(rev: number): number {
+  return Math.min(rev + 1, Number.MAX_SAFE_INTEGER);
+}
+
 /** Raises the entity's own `rev` and `updatedAt`, which never decreases when a clock is behind. */
 export function touchEntity<Entity extends VersionedEntity<never>>(
   entity: Entity,
@@ -36,7 +41,7 @@ export function touchEntity<Entity extends VersionedEntity<never>>(
 ): Entity {
   return {
     ...entity,
-    rev: entity.rev + 1,
+    rev: incrementRev(entity.rev),
     updatedAt: getLaterTimestamp(entity.updatedAt, timestamp),
   };
 }
@@ -62,7 +67,7 @@ export function applyFieldChanges<Group extends string, Entity extends Versioned
   const fieldVersions: Record<Group, FieldVersion> = { ...entity.fieldVersions };
   for (const { name, fields } of changedGroups) {
     for (const field of fields) changedEntity[field] = target[field];
-    fieldVersions[name] = { rev: fieldVersions[name].rev + 1, ...stamp };
+    fieldVersions[name] = { rev: incrementRev(fieldVersions[name].rev), ...stamp };
   }
   return { ...changedEntity, fieldVersions };
 }

@@ -1,0 +1,57 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RuntimeContext } from '@/contexts/RuntimeContext';
+import { REGISTER_QUERY_KEY } from '@/hooks/useRegisterQuery';
+import type { AppRuntime } from '@/services/appRuntime';
+import type { AppServices } from '@/services/appServices';
+import { NewerDatabaseError } from '@/services/database/openMigratedDatabase';
+
+import { FailureScreen } from './FailureScreen';
+
+interface RuntimeProviderProps extends PropsWithChildren {
+  services: AppServices;
+  loadRuntime: () => Promise<AppRuntime>;
+}
+
+/** Keeps the splash screen until the databases have opened or failed to open. */
+export function RuntimeProvider({
+  services,
+  loadRuntime,
+  children,
+}: RuntimeProviderProps): ReactNode {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const {
+    data: runtime,
+    error,
+    isPending,
+    refetch,
+  } = useQuery({ queryKey: ['runtime'], queryFn: loadRuntime, structuralSharing: false });
+
+  useEffect(() => {
+    if (!isPending) services.system.hideSplashScreen();
+  }, [isPending, services]);
+
+  useEffect(
+    () =>
+      runtime?.register.subscribe(() => {
+        // Invalidation alone would keep the result of a first read that started before the write.
+        const filters = { queryKey: [REGISTER_QUERY_KEY] };
+        void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+      }),
+    [runtime, queryClient],
+  );
+
+  if (runtime) return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
+  if (isPending) return null;
+  const messageKey = error instanceof NewerDatabaseError ? 'newerDatabase' : 'database';
+  return (
+    <FailureScreen
+      title={t('common.errors.databaseTitle')}
+      message={t(`common.errors.${messageKey}`)}
+      onRetry={() => void refetch()}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Scrim } from './Scrim';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** The main actions. They stay above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. Its content scrolls. */
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay onClose={onClose}>
+      <Scrim onPress={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, { paddingTop: insets.top + SPACING.lg }]}
+      >
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <View style={styles.header}>
+            <AppText variant="section" role="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.dialog,
+    borderTopRightRadius: RADIUS.dialog,
+    backgroundColor: colors.card,
+    boxShadow: colors.dialogShadow,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+    padding: SPACING.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.row, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+}));

@@ -1,0 +1,6 @@
+/** The keys of the English messages, without the singular forms, which Japanese lacks. */
+export type JapaneseMessages<EnglishMessages> = {
+  [
+    Key in keyof EnglishMessages as Key extends `${string}_one` ? never : Key
+  ]: EnglishMessages[Key] extends string ? string : JapaneseMessages<EnglishMessages[Key]>;
+};

@@ -1,0 +1,2 @@
+/** Append only: a released migration never changes. */
+export const PRIVATE_MIGRATIONS: readonly string[] = [];

@@ -102,6 +102,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // These concern Metro's inlining of process.env, so they apply only to the app.
+    ignores: APP_FILES,
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
   },

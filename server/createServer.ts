@@ -46,6 +46,11 @@ export async function createServer(
     if (request.is404) throw new ProtocolError('not_found', 'No route matches the method and path');
   });
 
+  server.addHook('onSend', async (_request, reply) => {
+    // A connection that was busy when shutdown began would stay open and delay the exit.
+    if (!server.server.listening) reply.header('Connection', 'close');
+  });
+
   server.get('/health', { logLevel: 'warn' }, async () => {
     await readHead(database);
     return { status: 'ok' };

@@ -39,10 +39,16 @@ function lockHead(transaction: SqlExecutor): Promise<SyncPosition> {
   return querySyncState(transaction, `SELECT ${HEAD_COLUMNS} FROM sync_state FOR UPDATE`);
 }
 
+/**
+ * Joins on the whole primary key. With `entity_id = ANY(...)`, PostgreSQL scans the whole table
+ * for each batch until it has statistics, which makes a first push quadratic.
+ */
 function readStoredCopies(executor: SqlExecutor, changes: readonly Change[]): Promise<Change[]> {
   return executor.query<Change>(
-    'SELECT entity_type AS "entityType", payload FROM entities WHERE entity_id = ANY($1::uuid[])',
-    [changes.map(({ payload }) => payload.id)],
+    `SELECT entity_type AS "entityType", payload
+     FROM unnest($1::uuid[], $2::text[]) AS keys (entity_id, entity_type)
+     JOIN entities USING (entity_id, entity_type)`,
+    [changes.map(({ payload }) => payload.id), changes.map(({ entityType }) => entityType)],
   );
 }
 

@@ -3,6 +3,12 @@ import path from 'node:path';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const LISTENING_PATTERN = /Server listening at (http:[^"]+)"/;
+const UNSET_SERVER_SETTINGS = {
+  DATABASE_URL: undefined,
+  HOST: undefined,
+  PORT: undefined,
+  LOG_LEVEL: undefined,
+};
 
 export interface Program {
   child: ChildProcess;
@@ -21,10 +27,9 @@ export function spawnProgram(
   commandArguments: string[],
   environment: Record<string, string>,
 ): Program {
-  const { DATABASE_URL, HOST, PORT, LOG_LEVEL, ...inheritedEnvironment } = process.env;
   const child = spawn(process.execPath, ['--import', 'tsx', ...commandArguments], {
     cwd: PROJECT_DIRECTORY,
-    env: { ...inheritedEnvironment, ...environment },
+    env: { ...process.env, ...UNSET_SERVER_SETTINGS, ...environment },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {

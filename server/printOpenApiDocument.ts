@@ -1,0 +1,3 @@
+import { createOpenApiDocument } from '@/domain/sync/protocolOpenApi';
+
+console.log(JSON.stringify(createOpenApiDocument()));

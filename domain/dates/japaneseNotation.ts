@@ -26,16 +26,17 @@ const UNMARKED_DAY = `(?<unmarkedDay>${SMALL_NUMBER})(?=$| ?[~\\-・、,] ?${SMA
 const NAMED_DAY = `(?<lastDay>${LAST_DAY})|(?<firstDay>${FIRST_DAY})`;
 const DAY = `[/.の]?${GAP}(?:${NUMBERED_DAY}|${NAMED_DAY}|${UNMARKED_DAY})`;
 /** The start of 2018年4~6月. */
-const UNMARKED_MONTH = `(?<unmarkedMonth>${SMALL_NUMBER})(?= ?[~\\-・、] ?${SMALL_NUMBER}月)`;
+const UNMARKED_MONTH = `(?<unmarkedMonth>${SMALL_NUMBER})(?= ?[~\\-・、て] ?${SMALL_NUMBER}月)`;
 const NEW_YEAR_DAYS = '(?<newYearsDay>元日|元旦)|(?<newYearsEve>大晦日)';
 
 const TRUE_KANJI_DIGIT = new RegExp(`(?!ー)[${KANJI_DIGITS}${KANJI_TENS}]`);
 const NUMERAL = `[0-9${KANJI_DIGITS}${KANJI_TENS}〇○]`;
 const STRAY_NUMBER = `[/.,]?(?![ニー一][ァ-ヶ般部式括戸覧斉時])${NUMERAL}{1,2}(?!${NUMERAL}|,\\d{3}|${COUNTER}|日間)`;
 const DAMAGED_MONTH = new RegExp(`^(?:${STRAY_NUMBER}|[^\\n。、分度の~]{0,3}月(?![額次間極分]))`);
-const DAMAGED_DAY = new RegExp(
-  `^(?:${STRAY_NUMBER}|(?:[!-'*-}○〇]{0,3}|[^\\n吉某分期同当毎本休平祝の。、]${NUMERAL}{0,2}|${NUMERAL}{3,4})日(?![本割額常程間]))`,
-);
+/** Before 日, these make a word rather than a misread day: 4月吉日, 4月の日曜日. */
+const DAY_WORD_PREFIX = '吉某分期同当毎本休平祝の';
+const MISREAD_DAY = `[!-'*-}○〇]{0,3}|[^\\n。、${DAY_WORD_PREFIX}]${NUMERAL}{0,2}|${NUMERAL}{3,4}`;
+const DAMAGED_DAY = new RegExp(`^(?:${STRAY_NUMBER}|(?:${MISREAD_DAY})[日曰晶](?![本割額常程間]))`);
 
 function readYear(eraName?: string, eraYear?: string, westernYear?: string): DateParts | null {
   if (westernYear) return { year: parseNumeral(westernYear) };

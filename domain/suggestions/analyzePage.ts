@@ -4,7 +4,7 @@ import { normalizePageText, removeJapaneseSpaces } from '@/domain/dates/normaliz
 import { classifyBody, classifyHeading } from './classifyDocument';
 import { findDocumentSpan } from './findDocumentSpan';
 import { findHeading } from './findHeading';
-import { findProperty } from './findProperty';
+import { findProperty, listNameCandidates } from './findProperty';
 import { findUnit } from './findUnit';
 import { splitPageLines } from './splitPageLines';
 
@@ -13,6 +13,8 @@ export interface PageFacts {
   title: string;
   docType: string;
   propertyName: string;
+  /** When `propertyName` is '', the words that the register may still know as a property. */
+  nameCandidates: string[];
   /** The wing, room, floor or parking space. */
   unit: string;
   span: DateSpan | null;
@@ -28,6 +30,7 @@ export function analyzePage(text: string): PageFacts {
     title,
     docType: classifyHeading(title.normalize('NFKC')) || classifyBody(compactText),
     propertyName: property?.name ?? '',
+    nameCandidates: property ? [] : listNameCandidates(lines),
     unit: findUnit(lines, property),
     span: findDocumentSpan(compactText),
   };

@@ -25,13 +25,12 @@ function isCoveredBy(page: PageFacts, otherPage: PageFacts): boolean {
 
 /** Returns one line per document among `pages`, in the order first photographed. */
 export function buildInventoryLines(pages: readonly PageFacts[]): string[] {
-  const documents: PageFacts[] = [];
+  let documents: PageFacts[] = [];
   for (const page of pages) {
     const isNamed = page.title !== '' || page.docType !== '';
     if (!isNamed || documents.some((known) => isCoveredBy(page, known))) continue;
-    const partialIndex = documents.findIndex((known) => isCoveredBy(known, page));
-    if (partialIndex === -1) documents.push(page);
-    else documents[partialIndex] = page;
+    const updatedDocuments = documents.map((known) => (isCoveredBy(known, page) ? page : known));
+    documents = [...new Set([...updatedDocuments, page])];
   }
   return [...new Set(documents.map(formatInventoryLine))];
 }

@@ -25,7 +25,7 @@ export interface NameMatch {
   after: string;
 }
 
-const MAX_NAME_LENGTH = 40;
+export const MAX_NAME_LENGTH = 40;
 const MIN_UNMARKED_NAME_LENGTH = 4;
 const KATAKANA = '[ァ-ヺー]';
 const KANJI = '[\\p{Script=Han}々]';

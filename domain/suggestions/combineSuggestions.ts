@@ -3,7 +3,7 @@ import { mergeDateSpans } from '@/domain/dates/dateParts';
 
 import { analyzePage } from './analyzePage';
 import { buildInventoryLines } from './buildInventoryLines';
-import { createKnownNameResolver } from './createKnownNameResolver';
+import { findKnownName, indexKnownNames } from './knownNames';
 import { createComparisonKey, isNearMiss } from './textSimilarity';
 
 /** Each list of candidates is ranked best first: index 0 fills the field, the rest are choices. */
@@ -33,6 +33,11 @@ function unifySpellings(values: readonly string[]): string[] {
   });
 }
 
+function appendAlternatives(values: readonly string[], alternatives: readonly string[]): string[] {
+  const keys = new Set(values.map(createComparisonKey));
+  return [...values, ...alternatives.filter((value) => !keys.has(createComparisonKey(value)))];
+}
+
 /** Proposes a record's fields from the recognised text of all its photos, in the order taken. */
 export function combineSuggestions(
   pageTexts: readonly string[],
@@ -42,11 +47,11 @@ export function combineSuggestions(
   const span = mergeDateSpans(pages.flatMap((page) => page.span ?? []));
   const titles = unifySpellings(pages.map((page) => page.title));
 
-  const resolveKnownName = createKnownNameResolver(knownPropertyNames);
+  const knownNameIndex = indexKnownNames(knownPropertyNames);
   const readNames = pages.map((page) => page.propertyName);
   const unifiedNames = unifySpellings(readNames);
-  const propertyNames = readNames.map(
-    (readName, index) => resolveKnownName(readName) ?? unifiedNames[index] ?? readName,
+  const propertyNames = pages.map(
+    (page, index) => findKnownName(page, knownNameIndex) ?? unifiedNames[index] ?? '',
   );
 
   return {
@@ -64,9 +69,4 @@ export function combineSuggestions(
       })),
     ),
   };
-}
-
-function appendAlternatives(values: readonly string[], alternatives: readonly string[]): string[] {
-  const keys = new Set(values.map(createComparisonKey));
-  return [...values, ...alternatives.filter((value) => !keys.has(createComparisonKey(value)))];
 }

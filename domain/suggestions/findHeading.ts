@@ -42,6 +42,8 @@ const WRAPPED_START = new RegExp(
   `^[^\\d]*(?:${CONJUNCTION}|${buildAlternation(HEADING_SUBJECTS)})(?<!について)$`,
 );
 const WRAPPED_END = new RegExp(`^${CONJUNCTION}`);
+const RUN_IN_HEADING =
+  /^(?![本同当])[一-龠ァ-ヶー]{1,20}?(?:書|(?<!保)[証證票]|(?<![原現])状)(?![ぁ-ん、書明類面])/;
 const NON_HEADING_SET = new Set(NON_HEADINGS);
 
 function isBodyOrField(text: string): boolean {
@@ -98,6 +100,12 @@ function joinWrappedHeading(heading: string, line: PageLine, previousLine?: Page
   return isWrapped && !isCaption && scoreWording(joinedHeading) !== null ? joinedHeading : heading;
 }
 
+/** A vertical page read one character a line arrives as one line, which the heading starts. */
+function findRunInHeading(firstLine: string): string {
+  const heading = firstLine.length > MAX_HEADING_LENGTH ? RUN_IN_HEADING.exec(firstLine)?.[0] : '';
+  return heading && scoreWording(heading) === SCORES.knownType ? heading : '';
+}
+
 /** NFKC narrows parentheses, which Japanese headings set at full width. */
 function restoreParentheses(heading: string): string {
   return /[^ -~]/.test(heading) ? heading.replace(/\(/g, '（').replace(/\)/g, '）') : heading;
@@ -120,5 +128,5 @@ export function findHeading(lines: readonly PageLine[]): string {
     }
     hasBodyStarted ||= BODY_TEXT.test(line.compactText);
   });
-  return restoreParentheses(best.heading);
+  return restoreParentheses(best.heading || findRunInHeading(lines[0]?.compactText ?? ''));
 }

@@ -22,7 +22,7 @@ const LABEL_SUFFIX = '(?:等|[・/][^ :]{2,5}(?![^ :]))?(?:\\([^()]{1,10}\\))?[�
 const JAPANESE_LABEL = `${LABEL_PREFIX}${buildAlternation(PROPERTY_LABELS)}${LABEL_SUFFIX}`;
 const ENGLISH_LABEL = '(?:Property|Building|Premises)(?: Name)?(?= ?:)';
 const PROPERTY_LABEL = new RegExp(
-  `${LABEL_START}(?:${JAPANESE_LABEL}|${ENGLISH_LABEL})[ :|]*`,
+  `${LABEL_START}(?:${JAPANESE_LABEL}|${ENGLISH_LABEL})[ :;|・]*`,
   'i',
 );
 

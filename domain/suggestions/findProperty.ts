@@ -66,11 +66,15 @@ function scoreUnlabelledName(match: NameMatch, context: LineContext, pageText: s
   );
 }
 
-function scoreLine(lines: readonly PageLine[], lineIndex: number, pageText: string): ScoredMatch[] {
-  const context = {
+function getLineContext(lines: readonly PageLine[], lineIndex: number): LineContext {
+  return {
     previousText: lines[lineIndex - 1]?.text ?? '',
     nextText: lines[lineIndex + 1]?.text ?? '',
   };
+}
+
+function scoreLine(lines: readonly PageLine[], lineIndex: number, pageText: string): ScoredMatch[] {
+  const context = getLineContext(lines, lineIndex);
   const matches = findNameRuns(lines[lineIndex]?.text ?? '').map((match) => ({
     ...match,
     lineIndex,
@@ -91,4 +95,14 @@ export function findProperty(allLines: readonly PageLine[]): PropertyMatch | nul
     .filter(({ score }) => score >= SCORES.minimum)
     .sort((left, right) => right.score - left.score || left.lineIndex - right.lineIndex);
   return bestMatch ?? null;
+}
+
+/** Returns every word that could be a name by its characters and is not in a party's address. */
+export function listNameCandidates(allLines: readonly PageLine[]): string[] {
+  const lines = allLines.slice(0, MAX_LINE_COUNT);
+  return lines.flatMap(({ text }, lineIndex) =>
+    findNameRuns(text)
+      .filter((match) => !isPartyAddress(match, getLineContext(lines, lineIndex), ''))
+      .map(({ name }) => name),
+  );
 }

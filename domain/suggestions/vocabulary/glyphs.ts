@@ -10,7 +10,7 @@ export const OLD_GLYPH_PAIRS = splitWords(`
 /** Groups of characters that OCR confuses, as `normalizeSearchText` leaves them. */
 export const LOOKALIKE_GROUPS = splitWords(`
   -一 カ力 エ工ェ ロ口 ニ二 ト卜 タ夕 ハ八 ソン ツシッ ヤャ ユュ ヨョ アァ イィ ウゥ オォ 0o
-  ヒビピ ハバパ フブプ ヘベペ ホボポ 台合 荘庄 土士 未末 日曰 書害 葉菜薬 青靑 桜接 丘兵 貸貨 約的釣 借惜 請諸 告吉
+  ヒビピ ハバパ フブプ ヘベペ ホボポ ハヘ バベ パペ ユコ クタ 台合 荘庄 土士 未末 日曰 書害 葉菜薬 青靑 桜接 丘兵 貸貨 約的釣 借惜 請諸 告吉
 `);
 
 /** OCR's readings of the 書 that ends most headings. */

@@ -32,7 +32,7 @@ export const HIRAGANA_NAME_WORDS = splitWords(`
 /** Labels whose value is the property that the document is about. */
 export const PROPERTY_LABELS = splitWords(`
   物件名 物件名称 物件の名称 建物名 建物名称 建物の名称 建築物の名称 建築物名称 建築物名 マンション名
-  アパート名 ビル名 団地名 住宅名 施設名 施設名称 施設の名称 駐車場名 駐車場の名称 駐車場名称
+  アパート名 ビル名 団地名 住宅名 住宅名称 住宅の名称 施設名 施設名称 施設の名称 駐車場名 駐車場の名称 駐車場名称
   防火対象物名 防火対象物の名称 対象物名 建物等の名称
 `);
 
@@ -112,4 +112,4 @@ export const COMMON_LOANWORDS = splitWords(`
 
 /** Kanji that end common nouns and company names, and are rare in place names. */
 export const NON_PLACE_CHARACTERS =
-  '費料代額証書票表機器具材品式率税数量等用者員課係社店業務換置替修理検査険約払済類製型剤処送輸信氏様';
+  '費料代額証書票表機器具材品式率税数量等用者員課係社店業務換置替修理検査険約払吹塗貼済類製型剤処送輸信氏様';

@@ -1,9 +1,61 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/Screen';
+import { DeviceSection } from '@/components/settings/DeviceSection';
+import { NextNumberRow } from '@/components/settings/NextNumberRow';
+import { MenuGroup } from '@/components/ui/MenuGroup';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 
 import type { ScreenProps } from '../navigation/routes';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  return <Screen title="Settings" onBack={navigation.goBack} />;
+  const { t } = useTranslation();
+
+  return (
+    <Screen title={t('common.tabs.settings')}>
+      <ScreenScroll>
+        <Section title={t('settings.sections.labels')}>
+          <MenuGroup>
+            <MenuRow
+              icon="print-outline"
+              title={t('settings.printLabels')}
+              subtitle={t('settings.printLabelsDetail')}
+              onPress={() => navigation.navigate('PrintLabels')}
+            />
+            <NextNumberRow />
+          </MenuGroup>
+        </Section>
+        <Section title={t('settings.sections.register')}>
+          <MenuGroup>
+            <MenuRow
+              icon="share-outline"
+              title={t('settings.export')}
+              subtitle={t('settings.exportDetail')}
+              onPress={() => navigation.navigate('Export')}
+            />
+            <MenuRow
+              icon="download-outline"
+              title={t('settings.import')}
+              subtitle={t('settings.importDetail')}
+              onPress={() => navigation.navigate('Import')}
+            />
+            <MenuRow
+              icon="shield-checkmark-outline"
+              title={t('settings.backup')}
+              subtitle={t('settings.noBackup')}
+              onPress={() => navigation.navigate('Backup')}
+            />
+            <MenuRow
+              icon="trash-outline"
+              title={t('settings.recentlyDeleted')}
+              onPress={() => navigation.navigate('RecentlyDeleted')}
+            />
+          </MenuGroup>
+        </Section>
+        <DeviceSection />
+      </ScreenScroll>
+    </Screen>
+  );
 }

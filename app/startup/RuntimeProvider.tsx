@@ -7,6 +7,7 @@ import { REGISTER_QUERY_KEY } from '@/hooks/useRegisterQuery';
 import type { AppRuntime } from '@/services/appRuntime';
 import type { AppServices } from '@/services/appServices';
 import { NewerDatabaseError } from '@/services/database/openMigratedDatabase';
+import { deleteExpiredSharedFiles } from '@/services/files/sharedFiles';
 
 import { FailureScreen } from './FailureScreen';
 
@@ -33,6 +34,8 @@ export function RuntimeProvider({
   useEffect(() => {
     if (!isPending) services.system.hideSplashScreen();
   }, [isPending, services]);
+
+  useEffect(() => void deleteExpiredSharedFiles(services.temporaryFiles), [services]);
 
   useEffect(
     () =>

@@ -23,7 +23,14 @@ interface CameraViewportProps
 }
 
 /** The camera with its permission states and torch. It is released when the screen loses focus. */
-export function CameraViewport(props: CameraViewportProps): ReactNode {
+export function CameraViewport({
+  cameraRef,
+  onBarcodeScanned,
+  onReady,
+  children,
+  style,
+  ...guideProps
+}: CameraViewportProps): ReactNode {
   const { t } = useTranslation();
   const { camera, system } = useRuntime().services;
   const isFocused = useIsFocused();
@@ -34,7 +41,7 @@ export function CameraViewport(props: CameraViewportProps): ReactNode {
   const openSettings = useAction(() => system.openSettings());
 
   return (
-    <View style={[styles.viewport, props.style]}>
+    <View style={[styles.viewport, style]}>
       {permission === 'undetermined' && (
         <CameraMessage
           title={t('common.camera.askTitle')}
@@ -62,13 +69,13 @@ export function CameraViewport(props: CameraViewportProps): ReactNode {
       {permission === 'granted' && !hasFailed && isFocused && (
         <>
           <camera.Preview
-            ref={props.cameraRef}
+            ref={cameraRef}
             isTorchEnabled={isTorchEnabled}
-            onBarcodeScanned={props.onBarcodeScanned}
-            onReady={props.onReady}
+            onBarcodeScanned={onBarcodeScanned}
+            onReady={onReady}
             onError={() => setHasFailed(true)}
           />
-          <CameraGuide subject={props.subject} hint={props.hint} feedback={props.feedback} />
+          <CameraGuide {...guideProps} />
           <IconButton
             icon={isTorchEnabled ? 'flashlight' : 'flashlight-outline'}
             label={t('common.camera.torch')}
@@ -76,7 +83,7 @@ export function CameraViewport(props: CameraViewportProps): ReactNode {
             onPress={() => setIsTorchEnabled(!isTorchEnabled)}
             style={[styles.torch, isTorchEnabled && styles.enabledTorch]}
           />
-          {props.children}
+          {children}
         </>
       )}
     </View>

@@ -1,15 +1,19 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+
+interface CardListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+}
 
 function RowSeparator(): ReactNode {
   return <View style={styles.separator} />;
 }
 
 /** A virtualised list of cards, with the screen's padding. */
-export function CardList<Item>(listProps: FlashListProps<Item>): ReactNode {
+export function CardList<Item>(listProps: CardListProps<Item>): ReactNode {
   return (
     <FlashList
       ItemSeparatorComponent={RowSeparator}

@@ -1,15 +1,9 @@
 import { Portal } from '@gorhom/portal';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import {
-  type PropsWithChildren,
-  type ReactNode,
-  use,
-  useEffect,
-  useEffectEvent,
-  useState,
-} from 'react';
-import { Animated, BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { type PropsWithChildren, type ReactNode, use, useEffect, useState } from 'react';
+import { Animated, Keyboard, StyleSheet } from 'react-native';
 
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { registerOverlay } from '@/stores/overlayStore';
 
 interface OverlayProps extends PropsWithChildren {
@@ -28,10 +22,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const [opacity] = useState(() => new Animated.Value(0));
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useAndroidBackButton(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -40,12 +31,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
       duration: FADE_DURATION_MS,
       useNativeDriver: false,
     }).start();
-    const unregisterOverlay = registerOverlay();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      unregisterOverlay();
-      subscription.remove();
-    };
+    return registerOverlay();
   }, [opacity]);
 
   return (

@@ -60,6 +60,7 @@ export const common = {
   errors: {
     labelNoInUse: 'Number already used by {{title}}',
     lineLimit: 'A container holds up to {{maxCount, number}} lines.',
+    labelNosExhausted: 'Every number up to D-999999 is in use.',
     storageFull: 'This phone’s storage is full. Free some space and try again.',
     actionFailed: 'That did not work. Please try again.',
     loadFailedTitle: 'Could not load',

@@ -61,6 +61,7 @@ export const common: JapaneseMessages<typeof english> = {
   errors: {
     labelNoInUse: 'この番号は「{{title}}」で使用されています',
     lineLimit: '収納内容は1件につき{{maxCount, number}}行までです。',
+    labelNosExhausted: 'D-999999 までの番号がすべて使用されています。',
     storageFull: '端末の空き容量が不足しています。空きを確保してからやり直してください。',
     actionFailed: '処理できませんでした。もう一度お試しください。',
     loadFailedTitle: '読み込めませんでした',

@@ -2,6 +2,7 @@ import { formatLabelNo, getLabelSerial, MAX_LABEL_SERIAL } from '@/domain/labels
 
 import type { KeyValueStorage } from '../appServices';
 import type { SqlExecutor } from '../database/sqlTypes';
+import type { Register } from '../register/registerTypes';
 
 const PREFERENCE_KEY = 'nextLabelNo';
 
@@ -66,6 +67,10 @@ export async function advanceNextLabelNo({ database, preferences }: LabelNoSourc
 }
 
 /** Moves `nextLabelNo` back after a mistyped high number has been corrected or deleted. */
-export async function resetNextLabelNo({ database, preferences }: LabelNoSources): Promise<void> {
-  await preferences.setItem(PREFERENCE_KEY, String(await findFirstFreeSerial(database)));
+export function resetNextLabelNo(register: Register): Promise<void> {
+  // The write path notifies the screens that show the number.
+  return register.write(async (transaction) => {
+    const firstFreeSerial = await findFirstFreeSerial(transaction);
+    await register.preferences.setItem(PREFERENCE_KEY, String(firstFreeSerial));
+  });
 }

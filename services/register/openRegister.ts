@@ -1,6 +1,7 @@
 import { ENTITY_TYPES, type EntityBatch } from '@/domain/sync/entities';
 
 import type { AppServices } from '../appServices';
+import { recordPendingChange } from '../backup/backupState';
 import { openMigratedDatabase } from '../database/openMigratedDatabase';
 import { advanceNextLabelNo } from '../labels/nextLabelNo';
 import { queueSyncOps } from '../sync/queueSyncOps';
@@ -31,6 +32,7 @@ async function storeBatch(
   await rebuildSearchRows(transaction, [...containerIds]);
   await updateDeletionRows(transaction, containers, transaction.timestamp);
   await recordDuplicateLabelNos(transaction, containers);
+  await recordPendingChange(transaction, transaction.timestamp);
   if (origin === 'local') await queueSyncOps(transaction, batch);
 }
 

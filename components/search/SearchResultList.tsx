@@ -1,0 +1,57 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+
+import { findBestMatch } from '@/domain/search/findBestMatch';
+import { parseSearchTerms } from '@/domain/search/searchText';
+import type { Selection } from '@/hooks/search/useSelection';
+import type { SearchRequest, SearchResult } from '@/services/search/searchContainers';
+
+import { ContainerRow } from '../containers/ContainerRow';
+import { CardList } from '../ui/CardList';
+
+interface SearchResultListProps {
+  request: SearchRequest;
+  results: readonly SearchResult[];
+  selection: Selection;
+  header: ReactElement | null;
+  onOpenContainer: (containerId: string) => void;
+  onEndReached: () => void;
+}
+
+/** Line 3: the inventory line or property that matches best, or else the property. */
+function selectDetail(
+  { inventoryText, propertyName }: SearchResult,
+  terms: readonly string[],
+): string {
+  return (
+    findBestMatch([...(inventoryText?.split('\n') ?? []), propertyName], terms) ?? propertyName
+  );
+}
+
+export function SearchResultList(props: SearchResultListProps): ReactNode {
+  const { request, selection, onOpenContainer } = props;
+  const terms = parseSearchTerms(request.query);
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [request]);
+
+  return (
+    <CardList
+      ref={listRef}
+      data={props.results}
+      keyExtractor={(result) => result.id}
+      ListHeaderComponent={props.header}
+      onEndReached={props.onEndReached}
+      onEndReachedThreshold={1}
+      renderItem={({ item }) => (
+        <ContainerRow
+          container={item}
+          detail={selectDetail(item, terms)}
+          terms={terms}
+          isSelected={selection.selectedIds?.includes(item.id)}
+          onPress={() => (selection.selectedIds ? selection.toggleId : onOpenContainer)(item.id)}
+          onLongPress={() => selection.toggleId(item.id)}
+        />
+      )}
+    />
+  );
+}

@@ -32,6 +32,8 @@ export interface MatchContext {
 
 /** One way of writing a date. `readParts` returns null for a match that must be refused. */
 export interface DateNotation {
+  /** A cheap global pattern found near the start of every match, so that other text is skipped. */
+  hint: RegExp;
   pattern: RegExp;
   readParts: (groups: MatchGroups, context: MatchContext) => DateParts | null;
 }

@@ -70,7 +70,7 @@ const ERA_BY_NAME = new Map(
 );
 
 export function findEra(name: string): Era | undefined {
-  return ERA_BY_NAME.get(name.replace(/\s/g, '').toLowerCase());
+  return ERA_BY_NAME.get(name) ?? ERA_BY_NAME.get(name.replace(/\s/g, '').toLowerCase());
 }
 
 /** Returns NaN when `eraYear` is outside 1 to `era.maxEraYear`. */

@@ -45,19 +45,40 @@ const NOTATIONS = [
   YEAR_FIRST_NOTATION,
   RANGE_START_NOTATION,
 ];
+/** The furthest that the end of a hint lies from the start of its match. */
+const MAX_HINT_DISTANCE = 16;
 const CONTEXT_LENGTH = 32;
 const MAX_RELATIVE_DATE_DISTANCE = 160;
 
-function matchNotation(text: string, { pattern, readParts }: DateNotation): NotationMatch[] {
-  return Array.from(text.matchAll(pattern), (match) => {
-    const startIndex = match.index;
-    const endIndex = startIndex + match[0].length;
-    const parts = readParts(match.groups ?? {}, {
-      before: text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex),
-      after: text.slice(endIndex, endIndex + CONTEXT_LENGTH),
-    });
-    return { parts, startIndex, endIndex };
-  });
+/** Returns the first match of `notation` at or after `fromIndex`. */
+function findNextMatch(
+  text: string,
+  notation: DateNotation,
+  fromIndex: number,
+): RegExpExecArray | null {
+  const { hint, pattern } = notation;
+  hint.lastIndex = fromIndex;
+  if (!hint.test(text)) return null;
+  pattern.lastIndex = Math.max(fromIndex, hint.lastIndex - MAX_HINT_DISTANCE);
+  return pattern.exec(text);
+}
+
+function matchNotations(text: string, notations: readonly DateNotation[]): NotationMatch[] {
+  const matches: NotationMatch[] = [];
+  for (const notation of notations) {
+    let match = findNextMatch(text, notation, 0);
+    while (match) {
+      const startIndex = match.index;
+      const endIndex = startIndex + match[0].length;
+      const parts = notation.readParts(match.groups ?? {}, {
+        before: text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex),
+        after: text.slice(endIndex, endIndex + CONTEXT_LENGTH),
+      });
+      matches.push({ parts, startIndex, endIndex });
+      match = findNextMatch(text, notation, endIndex);
+    }
+  }
+  return matches;
 }
 
 /** Of overlapping matches, the first and then the longest stays. */
@@ -73,13 +94,16 @@ function removeOverlaps(matches: readonly NotationMatch[]): NotationMatch[] {
 }
 
 function matchAllNotations(text: string): NotationMatch[] {
-  const matches = removeOverlaps(NOTATIONS.flatMap((notation) => matchNotation(text, notation)));
-  const pageYears = new Set(
-    matches.flatMap(({ parts }) => (parts && resolveDateParts(parts) ? parts.year : [])),
-  );
-  const shortYearMatches = matchNotation(text, createShortYearNotation([...pageYears]));
+  const fullYearMatches = removeOverlaps(matchNotations(text, NOTATIONS));
+  const pageYears = new Set(fullYearMatches.map(({ parts }) => parts?.year ?? NaN));
+  pageYears.delete(NaN);
   // An unresolved short year may still be the end of a range, so it hides nothing.
-  return removeOverlaps([...matches, ...shortYearMatches.filter(({ parts }) => parts)]);
+  const shortYearMatches = matchNotations(text, [createShortYearNotation(pageYears)]).filter(
+    ({ parts }) => parts !== null,
+  );
+  return shortYearMatches.length > 0
+    ? removeOverlaps([...fullYearMatches, ...shortYearMatches])
+    : fullYearMatches;
 }
 
 /** Returns the date of `match` and the dates before `limitIndex` that are written relative to it. */
@@ -91,7 +115,10 @@ function readDateChain(text: string, match: NotationMatch, limitIndex: number): 
     if (!date) break;
     mentions.push({ date, startIndex, endIndex });
 
-    const textAfter = text.slice(endIndex, endIndex + MAX_RELATIVE_DATE_DISTANCE);
+    const textAfter = text.slice(
+      endIndex,
+      Math.min(limitIndex + 1, endIndex + MAX_RELATIVE_DATE_DISTANCE),
+    );
     const relativeDate = readRelativeDate(parts, textAfter);
     if (!relativeDate || endIndex + relativeDate.endOffset > limitIndex) break;
     parts = relativeDate.parts;
@@ -104,7 +131,10 @@ function readDateChain(text: string, match: NotationMatch, limitIndex: number): 
 /** `compactText` has passed through `normalizePageText` and `removeJapaneseSpaces`. */
 export function findDateMentions(compactText: string): DateMention[] {
   const matches = matchAllNotations(compactText);
-  return matches.flatMap((match, index) =>
-    readDateChain(compactText, match, matches[index + 1]?.startIndex ?? compactText.length),
-  );
+  const mentions: DateMention[] = [];
+  matches.forEach((match, index) => {
+    const limitIndex = matches[index + 1]?.startIndex ?? compactText.length;
+    for (const mention of readDateChain(compactText, match, limitIndex)) mentions.push(mention);
+  });
+  return mentions;
 }

@@ -40,13 +40,13 @@ const DAMAGED_DAY = new RegExp(`^(?:${STRAY_NUMBER}|(?:${MISREAD_DAY})[日曰晶
 
 function readYear(eraName?: string, eraYear?: string, westernYear?: string): DateParts | null {
   if (westernYear) return { year: parseNumeral(westernYear) };
-  const era = findEra(eraName ?? '');
+  const era = eraName === undefined ? undefined : findEra(eraName);
   return era && eraYear ? { era, year: convertEraYear(era, parseNumeral(eraYear)) } : null;
 }
 
 /** ー stands for 一 among kanji numerals. Anywhere else it is a dash in a blank form. */
 function isDashedBlank({ eraYear, westernYear, month, day }: MatchGroups): boolean {
-  const numerals = [eraYear, westernYear, month, day].join('');
+  const numerals = `${eraYear ?? westernYear}${month ?? ''}${day ?? ''}`;
   return numerals.includes('ー') && !TRUE_KANJI_DIGIT.test(numerals);
 }
 
@@ -82,11 +82,12 @@ function readJapaneseDate(groups: MatchGroups, { after }: MatchContext): DatePar
   const year = yearParts.year + (isFiscalYear && month <= 3 ? 1 : 0);
   const day = readDay(groups, year, month);
   if (day === undefined && groups.month && DAMAGED_DAY.test(remainder)) return null;
-  return { ...yearParts, year, month, day };
+  return { era: yearParts.era, year, month, day };
 }
 
 /** 令和8年5月20日, 二〇〇九年十月, 平成30年度 and the like. */
 export const JAPANESE_NOTATION: DateNotation = {
+  hint: /年/g,
   pattern: new RegExp(
     `${YEAR}${YEAR_MARK}(?:${MONTH}(?:${DAY})?|${NEW_YEAR_DAYS}|${UNMARKED_MONTH})?`,
     'g',
@@ -96,6 +97,7 @@ export const JAPANESE_NOTATION: DateNotation = {
 
 /** The start of 平成28~30年度 or 2016~2018年, which shares the 年 of its end. */
 export const YEAR_RANGE_START_NOTATION: DateNotation = {
+  hint: /[\d元〇一二三四五六七八九十] ?[~\-・、][^\n年]{1,7}年/g,
   pattern: new RegExp(
     `${YEAR}(?= ?[~\\-・、] ?(?:${ERA_NAME}?${ERA_YEAR}|${WESTERN_YEAR})年(?<fiscalMark>度)?(?!${SMALL_NUMBER}月))`,
     'g',

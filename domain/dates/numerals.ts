@@ -21,17 +21,30 @@ const STANDARD_KANJI: Readonly<Record<string, string>> = {
   '0': '〇',
 };
 
-/** Parses Arabic or kanji numerals, ignoring whitespace. Returns NaN for a malformed `numeral`. */
-export function parseNumeral(numeral: string): number {
-  const compactNumeral = numeral.replace(/\s/g, '');
-  const digits = compactNumeral.replace(/[Oo]/g, '0').replace(/[Il]/g, '1');
-  if (/^\d+$/.test(digits)) return Number(digits);
+const MAX_CACHE_SIZE = 1000;
+/** `kanji2number` compiles dozens of patterns a call, and dates reuse few numerals. */
+const valueByKanjiNumeral = new Map<string, number>();
 
-  const kanji = Array.from(compactNumeral, (character) => STANDARD_KANJI[character] ?? character);
+function parseKanjiNumeral(numeral: string): number {
+  const kanji = Array.from(numeral, (character) => STANDARD_KANJI[character] ?? character);
   try {
     return kanji2number(kanji.join(''));
   } catch {
     // kanji2number throws for malformed input, which callers refuse like any invalid number.
     return NaN;
   }
+}
+
+/** Parses Arabic or kanji numerals, ignoring whitespace. Returns NaN for a malformed `numeral`. */
+export function parseNumeral(numeral: string): number {
+  if (/^\d+$/.test(numeral)) return Number(numeral);
+  const compactNumeral = numeral.replace(/\s/g, '');
+  if (/^[\dOoIl]+$/.test(compactNumeral)) {
+    return Number(compactNumeral.replace(/[Oo]/g, '0').replace(/[Il]/g, '1'));
+  }
+
+  if (valueByKanjiNumeral.size >= MAX_CACHE_SIZE) valueByKanjiNumeral.clear();
+  const value = valueByKanjiNumeral.get(compactNumeral) ?? parseKanjiNumeral(compactNumeral);
+  valueByKanjiNumeral.set(compactNumeral, value);
+  return value;
 }

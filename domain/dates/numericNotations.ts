@@ -2,7 +2,7 @@ import { getDaysInMonth } from './calendarDate';
 import type { DateNotation, DateParts, MatchContext, MatchGroups } from './dateParts';
 import { convertEraYear, findEra } from './eras';
 import { parseNumeral } from './numerals';
-import { COUNTER, ERA_NAME, LAST_DAY } from './patternParts';
+import { COUNTER, ERA_LAST_CHARACTERS, ERA_NAME, LAST_DAY } from './patternParts';
 
 const NUMBER = '(?:\\d[\\dOo]?|[Oo]\\d)';
 const SEPARATOR = '[/.\\-・,、ー]';
@@ -32,7 +32,7 @@ function isPartOfCode(separator: string, { before, after }: MatchContext): boole
 
 /** OCR confuses the small marks with each other, and ー with a hyphen. */
 function classifySeparator(separator: string): string {
-  return separator.replace(/[,、・]/, '.').replace('ー', '-');
+  return ',、・'.includes(separator) ? '.' : separator.replace('ー', '-');
 }
 
 function readYear({ era: eraName, eraYear, westernYear }: MatchGroups): DateParts {
@@ -66,9 +66,10 @@ function readSeparatedDate(groups: MatchGroups, context: MatchContext): DatePart
   const isAbbreviatedEra = /^[令平昭]$/.test(groups.era ?? '');
   if (isHyphenated && (isAbbreviatedEra || ADDRESS_PREFIX.test(context.before))) return null;
 
-  const parts = { ...readYear(groups), month: parseNumeral(groups.month ?? '') };
-  if (groups.lastDay) return { ...parts, day: getDaysInMonth(parts.year, parts.month) };
-  if (!groups.day) return isPlausibleYearMonth(groups, context) ? parts : null;
+  const { era, year } = readYear(groups);
+  const month = parseNumeral(groups.month ?? '');
+  if (groups.lastDay) return { era, year, month, day: getDaysInMonth(year, month) };
+  if (!groups.day) return isPlausibleYearMonth(groups, context) ? { era, year, month } : null;
 
   const { daySeparator = separator } = groups;
   if (classifySeparator(daySeparator) !== classifySeparator(separator)) {
@@ -76,7 +77,7 @@ function readSeparatedDate(groups: MatchGroups, context: MatchContext): DatePart
     return null;
   }
   const isSplitDay = /^[123]$/.test(groups.day) && /^ \d(?:$|[\n~])/.test(context.after);
-  return isSplitDay ? null : { ...parts, day: parseNumeral(groups.day) };
+  return isSplitDay ? null : { era, year, month, day: parseNumeral(groups.day) };
 }
 
 /** A following 2018/6 is the end of a month range, not a day. */
@@ -84,6 +85,10 @@ const NO_DAY_BEFORE_RANGE_END = '(?! ?[-ー、,] ?\\d{1,4}[/.]\\d\\d?(?![\\d,]))
 
 /** 2026/05/20, H30.4.1, 令和3・7・18 and 2016/11. */
 export const SEPARATED_NOTATION: DateNotation = {
+  hint: new RegExp(
+    `(?:[12][\\dOo]{3}|[A-Za-z${ERA_LAST_CHARACTERS}][ .]?[\\dOo元][\\dOo]?)(?:年? ?${SEPARATOR}|年\\d\\d?/)`,
+    'g',
+  ),
   pattern: new RegExp(
     `${YEAR}${MONTH}(?!\\d)(?:${NO_DAY_BEFORE_RANGE_END}${DAY}|(?<closingMonthMark>月))?`,
     'g',
@@ -93,6 +98,7 @@ export const SEPARATED_NOTATION: DateNotation = {
 
 /** 02/22/2016 and 13.5.2015, accepted only when one order of day and month is possible. */
 export const YEAR_LAST_NOTATION: DateNotation = {
+  hint: /[/.-][12]\d\d\d/g,
   pattern:
     /(?<![\dA-Za-z]|\d[/.])(?<first>\d\d?)(?<separator>[/.-])(?<second>\d\d?)\k<separator>(?<year>[12]\d{3})(?!\d)/g,
   readParts: (groups, context) => {
@@ -115,12 +121,14 @@ function readUnseparatedDate(groups: MatchGroups, context: MatchContext): DatePa
 
 /** 20180401 looks like any reference number, so it needs a date label or no other text. */
 export const COMPACT_NOTATION: DateNotation = {
+  hint: /[12]\d\d\d[01]\d[0-3]\d/g,
   pattern: new RegExp(`${WESTERN_YEAR}(?<month>\\d\\d)(?<day>\\d\\d)(?!\\d|-\\d)`, 'g'),
   readParts: readUnseparatedDate,
 };
 
 /** 2020 1 1 looks like any table row, so it needs a date label or no other text. */
 export const SPACED_NOTATION: DateNotation = {
+  hint: /[ :]\d\d?[ :]\d/g,
   pattern: new RegExp(`${YEAR}[ :](?<month>\\d\\d?)[ :](?<day>\\d\\d?)(?![\\d,:年月])`, 'g'),
   readParts: readUnseparatedDate,
 };

@@ -21,11 +21,12 @@ const POSITIONAL_YEAR = `[一二壱弐ニー]${POSITIONAL_DIGIT}{3}`;
 const THOUSANDS_YEAR = `[一二壱弐]?[千阡](?:${KANJI_DIGIT}百)?(?:${KANJI_TENS_NUMBER}|${KANJI_DIGIT})?`;
 export const WESTERN_YEAR = `(?:${ARABIC_YEAR}|(?<![二三四五六七八九十〇])(?:${POSITIONAL_YEAR}|${THOUSANDS_YEAR}))`;
 
-const JAPANESE_ERA_NAMES = ERAS.flatMap((era) => [era.japaneseName, ...era.aliases])
-  .map((name) => Array.from(name).join('\\n?'))
-  .join('|');
+const ERA_SPELLINGS = ERAS.flatMap((era) => [era.japaneseName, ...era.aliases]);
+const JAPANESE_ERA_NAMES = ERA_SPELLINGS.map((name) => Array.from(name).join('\\n?')).join('|');
 const ENGLISH_ERA_NAMES = ERAS.map((era) => era.englishName).join('|');
 const ERA_INITIALS = ERAS.map((era) => era.initial + era.initial.toLowerCase()).join('');
+/** Character class contents. */
+export const ERA_LAST_CHARACTERS = ERA_SPELLINGS.map((name) => name.slice(-1)).join('');
 export const ERA_NAME = `(?:${JAPANESE_ERA_NAMES}|(?<![A-Za-z])(?:${ENGLISH_ERA_NAMES}|[${ERA_INITIALS}]))`;
 
 /** 日 and the glyphs that OCR returns for it. */

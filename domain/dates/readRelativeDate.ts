@@ -23,7 +23,9 @@ const RELATIVE_YEAR = '(?<relativeYear>[同仝]年|翌々?年)の?';
 const YEAR = `(?:${RELATIVE_YEAR}|[同仝]?(?<shortYear>${SMALL_NUMBER})年(?<fiscalMark>度)?|同)`;
 const MONTH = `(?:(?<month>${SMALL_NUMBER})月|(?<relativeMonth>[同仝翌]月))`;
 const DAY = `(?:(?<day>${SMALL_NUMBER})${DAY_MARK}|(?<lastDay>${LAST_DAY}))`;
-const JAPANESE_END = new RegExp(`^(?<gap>${CONNECTOR})${YEAR}?${GAP}${MONTH}?${GAP}${DAY}?`);
+const JAPANESE_END = new RegExp(
+  `^(?<gap>${CONNECTOR})(?=${SMALL_NUMBER}|[同仝翌末晦])${YEAR}?${GAP}${MONTH}?${GAP}${DAY}?`,
+);
 
 const NUMERIC_END = new RegExp(
   `^(?<gap>${CONNECTOR})(?:(?:(?<shortYear>\\d\\d?)[/.])?(?<month>\\d\\d?)(?:[/.]|(?<=~ ?\\d\\d)-))?(?<day>\\d\\d?)(?![\\d年月日]|[/.:,-]\\d| ?[A-Z][a-z]{2}|${COUNTER})`,
@@ -33,6 +35,11 @@ const NUMERIC_END = new RegExp(
 const BACK_REFERENCE = new RegExp(
   `^(?<gap>[^年月]*?(?=[同仝])|[^年月。\\n]*?(?=翌年))(?:${RELATIVE_YEAR}|(?=[同仝]月))${MONTH}${DAY}?`,
 );
+
+const BACK_REFERENCE_HINT = /[同仝翌][年月]/;
+
+const RANGE_END_PATTERNS = [NUMERIC_END, JAPANESE_END];
+const ALL_PATTERNS = [...RANGE_END_PATTERNS, BACK_REFERENCE];
 
 const DURATION_SUFFIX = /^(?:間|以内|以上|後|前|分の|を経過|が経過|経過|ごと|毎|あたり|の間に限)/;
 const YEAR_OFFSETS: Readonly<Record<string, number>> = { 翌年: 1, 翌々年: 2 };
@@ -80,8 +87,9 @@ function readYearAndMonth(groups: MatchGroups, anchor: DateParts): DateParts | n
 function completeParts(groups: MatchGroups, anchor: DateParts): DateParts | null {
   const yearAndMonth = readYearAndMonth(groups, anchor);
   if (!yearAndMonth) return null;
+  const { year, month, isFiscalYear } = yearAndMonth;
   const day = groups.day === undefined ? undefined : parseNumeral(groups.day);
-  const parts: DateParts = { ...yearAndMonth, era: anchor.era, day };
+  const parts: DateParts = { year, month, day, era: anchor.era, isFiscalYear };
 
   if (isBeforeAnchor(parts, anchor) && !groups.relativeYear && !groups.relativeMonth) {
     // 12月28日から1月4日 crosses into the next year. Any other backward step is unclear.
@@ -103,7 +111,7 @@ function alignNumericGroups(groups: MatchGroups, anchor: DateParts): MatchGroups
 
 /** Reads a date at the start of `textAfter` that omits what it shares with `anchor`. */
 export function readRelativeDate(anchor: DateParts, textAfter: string): RelativeDate | null {
-  for (const pattern of [NUMERIC_END, JAPANESE_END, BACK_REFERENCE]) {
+  for (const pattern of BACK_REFERENCE_HINT.test(textAfter) ? ALL_PATTERNS : RANGE_END_PATTERNS) {
     const match = pattern.exec(textAfter);
     if (!match?.groups) continue;
     const endOffset = match[0].trimEnd().length;

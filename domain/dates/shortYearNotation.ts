@@ -1,7 +1,7 @@
 import type { DateNotation, DateParts, MatchContext, MatchGroups } from './dateParts';
 import { convertEraYear, ERAS } from './eras';
 
-const MAX_YEAR_DISTANCE = 2;
+const NEARBY_YEAR_OFFSETS = [-2, -1, 0, 1, 2];
 /** Below 10 is as likely Reiwa. From 28 to 31 is likelier late Heisei than a future year. */
 const UNANCHORED_YEAR = /^(?:1\d|2[0-7])$/;
 
@@ -9,6 +9,7 @@ const SHORT_YEAR = "(?<![\\dA-Za-z]|\\d[/.,-]|[築第約])(?<apostrophe>['’])?
 const JAPANESE_DATE = '年(?<month>\\d\\d?)月(?<day>\\d\\d?)日(?!間)';
 const NUMERIC_DATE =
   '(?<separator>[/.])(?<numericMonth>\\d\\d?)\\k<separator>(?<numericDay>\\d\\d?)(?!\\d|[/.]\\d)';
+const HINT = /[年/.](?<!\d{3}.|[成和A-Z]\d\d?.)\d\d?[月/.]\d/g;
 const PATTERN = new RegExp(`${SHORT_YEAR}(?:${JAPANESE_DATE}|${NUMERIC_DATE})`, 'g');
 
 const DATE_LABEL = /(?:日付?|日時|期限|期間|受付) ?:? ?$/;
@@ -19,17 +20,17 @@ function listReadings(shortYear: number): DateParts[] {
   return [{ year: 2000 + shortYear }, { year: 1900 + shortYear }, ...eraReadings];
 }
 
-function readYear(groups: MatchGroups, pageYears: readonly number[]): DateParts | null {
+function readYear(groups: MatchGroups, pageYears: ReadonlySet<number>): DateParts | null {
   const shortYear = Number(groups.year);
   if (groups.apostrophe) return { year: shortYear + (shortYear < 50 ? 2000 : 1900) };
-  if (pageYears.length === 0) {
+  if (pageYears.size === 0) {
     // Tills and slip printers write a zero-padded Western yy/mm/dd.
     const isZeroPadded = `${groups.numericMonth}${groups.numericDay}`.length === 4;
     const isPrinted = groups.separator === '/' && isZeroPadded;
     return isPrinted && UNANCHORED_YEAR.test(groups.year ?? '') ? { year: 2000 + shortYear } : null;
   }
   const [reading, ...otherReadings] = listReadings(shortYear).filter(({ year }) =>
-    pageYears.some((pageYear) => Math.abs(pageYear - year) <= MAX_YEAR_DISTANCE),
+    NEARBY_YEAR_OFFSETS.some((offset) => pageYears.has(year + offset)),
   );
   return reading && otherReadings.every(({ year }) => year === reading.year) ? reading : null;
 }
@@ -43,8 +44,9 @@ function isMarkedAsDate(groups: MatchGroups, { before, after }: MatchContext): b
  * 納品日 21/01/14 and 30年4月1日, whose year could be Western or of any era. The reading near
  * `pageYears`, the years that the page writes in full, is taken if there is exactly one.
  */
-export function createShortYearNotation(pageYears: readonly number[]): DateNotation {
+export function createShortYearNotation(pageYears: ReadonlySet<number>): DateNotation {
   return {
+    hint: HINT,
     pattern: PATTERN,
     readParts: (groups, context) => {
       const yearParts = isMarkedAsDate(groups, context) ? readYear(groups, pageYears) : null;

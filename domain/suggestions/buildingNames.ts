@@ -1,5 +1,6 @@
 import { removeJapaneseSpaces } from '@/domain/dates/normalizePageText';
 
+import { findAllMatches } from './findAllMatches';
 import { DOCUMENT_TYPES } from './vocabulary/documentTypes';
 import {
   BUILDING_SUFFIXES,
@@ -153,7 +154,7 @@ function readNameAt(line: string, runIndex: number, run: string): NameMatch {
 
 /** Returns every run of `line` that has the characters of a name and is not a company's. */
 export function findNameRuns(line: string): NameMatch[] {
-  return Array.from(line.matchAll(NAME_RUN), (match) =>
-    readNameAt(line, match.index, match[0]),
-  ).filter((match) => isSpecificName(match.name) && !isCompanyName(match));
+  return findAllMatches(line, NAME_RUN)
+    .map((match) => readNameAt(line, match.index, match[0]))
+    .filter((match) => isSpecificName(match.name) && !isCompanyName(match));
 }

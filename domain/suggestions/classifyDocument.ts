@@ -9,6 +9,7 @@ import { OLD_GLYPH_PAIRS } from './vocabulary/glyphs';
 import { buildAlternation } from './vocabulary/wordList';
 
 const MODERN_GLYPHS = new Map(OLD_GLYPH_PAIRS.map((pair) => [pair.charAt(0), pair.charAt(1)]));
+const OLD_GLYPH = new RegExp(`[${[...MODERN_GLYPHS.keys()].join('')}]`, 'g');
 
 const KNOWN_TYPE = buildAlternation(DOCUMENT_TYPES);
 const KNOWN_TYPE_AT_END = new RegExp(`${KNOWN_TYPE}$`);
@@ -27,7 +28,7 @@ const QUALIFIER =
 
 /** Returns `heading` in modern glyphs and without trailing qualifiers. */
 export function getHeadingStem(heading: string): string {
-  const modernHeading = Array.from(heading, (glyph) => MODERN_GLYPHS.get(glyph) ?? glyph).join('');
+  const modernHeading = heading.replace(OLD_GLYPH, (glyph) => MODERN_GLYPHS.get(glyph) ?? glyph);
   return modernHeading.replace(QUALIFIER, '').trim().replace(QUALIFIER, '').trim();
 }
 

@@ -1,0 +1,51 @@
+import type { AppRuntime } from '../appRuntime';
+import { JSON_LIST } from '../database/bulkStatements';
+import { selectRetainedContainerIds } from './photoRetention';
+
+/**
+ * Deletes the rows and then the files, so that an interruption leaves only files without a row,
+ * which `deleteExpiredPhotos` finds.
+ */
+export async function deletePhotos(
+  { privateDatabase, services }: AppRuntime,
+  column: 'id' | 'containerId',
+  values: readonly string[],
+): Promise<void> {
+  const deletedRows = await privateDatabase.transaction(async (executor) => {
+    const condition = `${column} IN ${JSON_LIST}`;
+    const parameters = [JSON.stringify(values)];
+    const rows = await executor.query<{ fileName: string }>(
+      `SELECT fileName FROM photos WHERE ${condition}`,
+      parameters,
+    );
+    await executor.run(`DELETE FROM photos WHERE ${condition}`, parameters);
+    await executor.run(
+      'DELETE FROM dismissed_lines WHERE containerId NOT IN (SELECT containerId FROM photos)',
+    );
+    return rows;
+  });
+  for (const { fileName } of deletedRows) await services.photoStorage.deleteFile(fileName);
+  // `secure_delete` overwrites the pages, but the write-ahead log still has their earlier versions.
+  await privateDatabase.runScript('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
+/** Deletes the photos that belong to no draft and no retained record, and files without a row. */
+export async function deleteExpiredPhotos(runtime: AppRuntime): Promise<void> {
+  const { privateDatabase, register, services } = runtime;
+  // Drafts are excluded first: a record commits before its draft is deleted, so neither is missed.
+  const ownerRows = await privateDatabase.query<{ containerId: string }>(
+    'SELECT containerId FROM photos EXCEPT SELECT containerId FROM capture_drafts',
+  );
+  const ownerIds = ownerRows.map(({ containerId }) => containerId);
+  const retainedIds = new Set(
+    await selectRetainedContainerIds(register.database, ownerIds, services.clock.now()),
+  );
+  const expiredIds = ownerIds.filter((id) => !retainedIds.has(id));
+  await deletePhotos(runtime, 'containerId', expiredIds);
+
+  const fileRows = await privateDatabase.query<{ fileName: string }>('SELECT fileName FROM photos');
+  const referencedFileNames = new Set(fileRows.map(({ fileName }) => fileName));
+  for (const fileName of await services.photoStorage.listFileNames()) {
+    if (!referencedFileNames.has(fileName)) await services.photoStorage.deleteFile(fileName);
+  }
+}

@@ -1,6 +1,8 @@
 import { formatLabelNo, getLabelSerial, MAX_LABEL_SERIAL } from './labelNo';
 import type { PrintedLabelRange } from './printedLabelRange';
 
+const MAX_SERIAL_GAP = 2000;
+
 /** Both ends are inclusive. */
 export type LabelRange = Pick<PrintedLabelRange, 'firstLabelNo' | 'lastLabelNo'>;
 
@@ -19,4 +21,9 @@ export function listLabelNos({ firstLabelNo, lastLabelNo }: LabelRange): string[
 
 export function isInLabelRange(labelNo: string, range: LabelRange): boolean {
   return range.firstLabelNo <= labelNo && labelNo <= range.lastLabelNo;
+}
+
+/** A number this far past `nextLabelNo` is probably mistyped, so the screens ask first. */
+export function isFarAhead(labelNo: string, nextLabelNo: string): boolean {
+  return getLabelSerial(labelNo) - getLabelSerial(nextLabelNo) > MAX_SERIAL_GAP;
 }

@@ -1,4 +1,64 @@
 import type { labels as english } from '../en/labels';
 import type { JapaneseMessages } from '../messageTypes';
 
-export const labels: JapaneseMessages<typeof english> = {};
+export const labels: JapaneseMessages<typeof english> = {
+  title: 'ラベル印刷',
+  range: '{{first}}〜{{last}}',
+  print: '{{range}}を印刷',
+  labelCount_other: 'ラベル{{count, number}}片',
+  sheetCount_other: 'A4 {{count, number}}枚',
+  startNumber: '開始番号',
+  sheets: '枚数',
+  scaleNote: '「実際のサイズ（100%）」で印刷してください。',
+  pastLastNumber: '番号は{{maxLabelNo}}までです。開始番号か枚数を減らしてください。',
+  batchNote: 'PDFは1回{{maxSheetCount}}枚までです。残りの{{count, number}}片は続けて印刷できます。',
+  preparing: 'PDFを作成しています',
+  start: {
+    title: '印刷開始位置',
+    hint: '使いかけの用紙にも印刷できます',
+    skipped_other: '使用済みの{{count}}片を飛ばします',
+    row: '行',
+    column: '列',
+  },
+  layout: {
+    title: '用紙と位置調整',
+    papers: { withGutters: '列間の余白あり', withoutGutters: '列間の余白なし' },
+    products: {
+      withGutters: 'ヒサゴ ELM023・OP3011、Avery L7651',
+      withoutGutters: 'Herma 4270',
+    },
+    offsetX: '左右',
+    offsetY: '上下',
+    noOffset: '0 mm',
+    left: '左へ{{distance}} mm',
+    right: '右へ{{distance}} mm',
+    up: '上へ{{distance}} mm',
+    down: '下へ{{distance}} mm',
+    moveLeft: '左へ動かす',
+    moveRight: '右へ動かす',
+    moveUp: '上へ動かす',
+    moveDown: '下へ動かす',
+    printTestSheet: 'テスト印刷',
+    testSheetHint: '普通紙に印刷し、ラベル用紙に重ねて確認します。番号は消費しません。',
+  },
+  testSheet: {
+    ruler: 'この線の長さは{{length}} mmです。違う場合は100%で印刷し直してください。',
+    compare: 'ラベル用紙に重ねて、光に透かしてください。',
+    correct: '枠がずれている場合は「用紙と位置調整」で調整してください。',
+  },
+  warning: {
+    usedTitle: '使用済みの番号が含まれています',
+    saved_other: '登録済みの番号が{{count, number}}件あります。',
+    printed_other: '印刷済みの番号が{{count, number}}件あります。',
+    consequence: '別の箱に同じ番号を貼るおそれがあります。',
+    farAheadTitle: '{{labelNo}}から印刷しますか？',
+    farAhead: '次の番号は{{nextLabelNo}}です。今後の番号は、このラベルの続きからになります。',
+    confirm: 'このまま印刷',
+  },
+  ready: {
+    title: 'PDFを作成しました',
+    shareAgain: 'PDFをもう一度共有',
+    printRest_other: '残りの{{count, number}}片を印刷',
+  },
+  stepper: { decrease: '{{label}}を減らす', increase: '{{label}}を増やす' },
+};

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { countSheets, type LabelBatch } from '@/domain/labels/labelBatch';
+import type { SheetLayout } from '@/domain/labels/labelGeometry';
+
+import { LabelDrawing } from './LabelDrawing';
+import { SheetDrawing } from './SheetDrawing';
+
+interface BatchPreviewProps {
+  batch: LabelBatch;
+  layout: SheetLayout;
+}
+
+/** The first sheet, beside its first label and the totals. */
+export function BatchPreview({ batch, layout }: BatchPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const labelCount = batch.labelNos.length;
+
+  return (
+    <View style={styles.panel}>
+      <SheetDrawing batch={batch} layout={layout} style={styles.sheet} />
+      <View style={styles.summary}>
+        <LabelDrawing labelNo={batch.labelNos[0]} />
+        {labelCount > 0 && (
+          <View accessible>
+            <AppText variant="section">{t('labels.labelCount', { count: labelCount })}</AppText>
+            <AppText variant="secondary" tone="muted">
+              {t('labels.sheetCount', { count: countSheets(batch) })}
+            </AppText>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  sheet: { width: '44%', maxWidth: 200 },
+  summary: { flex: 1, maxWidth: 240, gap: SPACING.row },
+}));

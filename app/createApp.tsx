@@ -2,7 +2,6 @@ import type { ComponentType, ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { PhotoProvider } from '@/contexts/PhotoContext';
-import { SyncProvider } from '@/contexts/SyncContext';
 import { createRuntimeLoader } from '@/services/appRuntime';
 import type { AppServices } from '@/services/appServices';
 
@@ -11,9 +10,16 @@ import { DisplayProvider } from './startup/DisplayProvider';
 import { ErrorBoundary } from './startup/ErrorBoundary';
 import { QueryProvider } from './startup/QueryProvider';
 import { RuntimeProvider } from './startup/RuntimeProvider';
+import { ForegroundSync } from './sync/ForegroundSync';
 
 export function createApp(services: AppServices): ComponentType {
   const loadRuntime = createRuntimeLoader(services);
+
+  // Defined here, outside React, because the OS can start the app without a screen.
+  services.backgroundTask.defineHandler(async () => {
+    const { syncEngine } = await loadRuntime();
+    await syncEngine.syncNow();
+  });
 
   return function App(): ReactNode {
     return (
@@ -22,11 +28,10 @@ export function createApp(services: AppServices): ComponentType {
           <ErrorBoundary>
             <QueryProvider>
               <RuntimeProvider services={services} loadRuntime={loadRuntime}>
-                <SyncProvider>
-                  <PhotoProvider>
-                    <AppNavigation />
-                  </PhotoProvider>
-                </SyncProvider>
+                <ForegroundSync />
+                <PhotoProvider>
+                  <AppNavigation />
+                </PhotoProvider>
               </RuntimeProvider>
             </QueryProvider>
           </ErrorBoundary>

@@ -4,12 +4,14 @@ import type { Database } from './database/sqlTypes';
 import { PRIVATE_MIGRATIONS } from './photos/privateMigrations';
 import { openRegister } from './register/openRegister';
 import type { Register } from './register/registerTypes';
+import { SyncEngine } from './sync/syncEngine';
 
 /** The injected services with the databases opened on them. */
 export interface AppRuntime {
   services: AppServices;
   register: Register;
   privateDatabase: Database;
+  syncEngine: SyncEngine;
 }
 
 async function openRuntime(services: AppServices): Promise<AppRuntime> {
@@ -17,7 +19,8 @@ async function openRuntime(services: AppServices): Promise<AppRuntime> {
   try {
     const connection = await services.openDatabase('private');
     const privateDatabase = await openMigratedDatabase(connection, PRIVATE_MIGRATIONS);
-    return { services, register, privateDatabase };
+    const syncEngine = await SyncEngine.open(services, register);
+    return { services, register, privateDatabase, syncEngine };
   } catch (error) {
     await register.database.close();
     throw error;

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useRuntime } from '@/contexts/RuntimeContext';
+import {
+  SERVER_VALIDATION_CODES,
+  type ServerSettings,
+  serverSettingsSchema,
+} from '@/domain/sync/serverSettings';
+import { SyncError, type SyncFailure } from '@/domain/sync/syncFailure';
+import { type Action, useAction } from '@/hooks/useAction';
+import { type CheckedServer, checkServer } from '@/services/sync/checkServer';
+
+import { useConnectServer } from './useServerConnection';
+
+export type CheckResult = 'succeeded' | SyncFailure;
+
+export interface ServerForm {
+  control: Control<ServerSettings, unknown, ServerSettings>;
+  isDirty: boolean;
+  /** The outcome of the last ping, until a field changes. */
+  checkResult: CheckResult | null;
+  clearCheckResult(): void;
+  focusAccessKey(): void;
+  testConnection: Action<[]>;
+  connect: Action<[]>;
+}
+
+const resolveSettings = zodResolver(serverSettingsSchema);
+
+export function useServerForm(serverUrl: string | null, onConnected: () => void): ServerForm {
+  const { t } = useTranslation();
+  const { services, register, syncEngine } = useRuntime();
+  const connectServer = useConnectServer();
+  const [checkResult, setCheckResult] = useState<CheckResult | null>(null);
+
+  const form = useForm<ServerSettings, unknown, ServerSettings>({
+    defaultValues: { serverUrl: serverUrl ?? '', accessKey: '' },
+    resolver: async (...resolverArguments) => {
+      const result = await resolveSettings(...resolverArguments);
+      for (const error of [result.errors.serverUrl, result.errors.accessKey]) {
+        const code = SERVER_VALIDATION_CODES.find((candidate) => candidate === error?.message);
+        if (error && code) error.message = t(`sync.validation.${code}`);
+      }
+      return result;
+    },
+  });
+
+  function showFailure(failure: SyncFailure): void {
+    if (failure !== 'keyMissing') return setCheckResult(failure);
+    form.setError('accessKey', { message: t('sync.failures.keyMissing') }, { shouldFocus: true });
+  }
+
+  /** Validates the fields and pings the server. `handleServer` runs when both succeed. */
+  function submitSettings(handleServer: (server: CheckedServer) => unknown): Promise<unknown> {
+    setCheckResult(null);
+    return form.handleSubmit(async (settings) => {
+      Keyboard.dismiss();
+      try {
+        await handleServer(await checkServer(services, register.database, settings));
+      } catch (error) {
+        if (!(error instanceof SyncError)) throw error;
+        showFailure(error.failure);
+      }
+    })();
+  }
+
+  return {
+    control: form.control,
+    isDirty: form.formState.isDirty,
+    checkResult,
+    clearCheckResult: () => setCheckResult(null),
+    focusAccessKey: () => form.setFocus('accessKey'),
+    testConnection: useAction(() =>
+      submitSettings((server) => {
+        setCheckResult('succeeded');
+        // The server answers again, so ops that failed in transport need not wait for the backoff.
+        if (server.relation === 'current') void syncEngine.syncNow();
+      }),
+    ),
+    connect: useAction(() =>
+      submitSettings(async (server) => {
+        if (await connectServer(server)) onConnected();
+      }),
+    ),
+  };
+}

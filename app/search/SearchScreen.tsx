@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LabelScanOverlay } from '@/components/camera/LabelScanOverlay';
-import { FilterChips } from '@/components/search/FilterChips';
+import { FilterBar } from '@/components/search/FilterBar';
 import { FirstRunState } from '@/components/search/FirstRunState';
 import { NoMatchState } from '@/components/search/NoMatchState';
 import { RegisterOverview } from '@/components/search/RegisterOverview';
 import { SearchField } from '@/components/search/SearchField';
 import { SearchResultList } from '@/components/search/SearchResultList';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { Button } from '@/components/ui/Button';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
@@ -92,12 +91,13 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
       titleVariant="wordmark"
       headerActions={
         <>
+          <SyncIndicator onPress={() => navigation.navigate('SettingsTab')} />
           {selectedIds ? (
             <Button variant="text" label={t('common.cancel')} onPress={selection.endSelection} />
           ) : (
             Boolean(search.data?.length) && (
-              <IconButton
-                icon="checkmark-done-outline"
+              <Button
+                variant="text"
                 label={t('search.select')}
                 onPress={selection.startSelection}
               />
@@ -129,16 +129,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
           onChangeQuery={(query) => setRequest({ ...request, query })}
           onScan={() => setIsScanning(true)}
         />
-        <ChipRow>
-          {(['site', 'docType'] as const).map((field) => (
-            <FilterChips
-              key={field}
-              field={field}
-              selectedValue={request[field] ?? null}
-              onChange={(value) => setRequest({ ...request, [field]: value })}
-            />
-          ))}
-        </ChipRow>
+        <FilterBar request={request} onChangeRequest={setRequest} />
       </View>
       {renderContent()}
       {isScanning && (

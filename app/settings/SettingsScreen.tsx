@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeviceSection } from '@/components/settings/DeviceSection';
 import { NextNumberRow } from '@/components/settings/NextNumberRow';
+import { ServerSection } from '@/components/sync/ServerSection';
 import { MenuGroup } from '@/components/ui/MenuGroup';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -54,6 +55,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             />
           </MenuGroup>
         </Section>
+        <ServerSection
+          onOpenServer={() => navigation.navigate('Server')}
+          onOpenFailedChanges={() => navigation.navigate('FailedChanges')}
+        />
         <DeviceSection />
       </ScreenScroll>
     </Screen>

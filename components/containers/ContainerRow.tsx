@@ -50,7 +50,7 @@ export function ContainerRow({
 
   return (
     <ListRow
-      icon={isUndecided ? 'help-circle-outline' : 'archive-outline'}
+      icon={isUndecided ? 'help-circle-outline' : 'cube-outline'}
       tone={isUndecided ? 'warning' : 'primary'}
       aria-label={[container.labelNo, title, location, detail, statusText]
         .filter(Boolean)
@@ -71,7 +71,7 @@ export function ContainerRow({
         </AppText>
       </View>
       {detail ? (
-        <AppText variant="secondary" tone="muted" numberOfLines={2}>
+        <AppText variant="secondary" tone="muted" numberOfLines={4}>
           <HighlightedText text={detail} terms={terms} />
         </AppText>
       ) : null}

@@ -13,7 +13,7 @@ export function FirstRunState({ onCapture, onImport }: FirstRunStateProps): Reac
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="archive-outline"
+      icon="cube-outline"
       title={t('search.firstRun')}
       message={t('search.firstRunMessage')}
     >

@@ -50,7 +50,7 @@ export function RegisterOverview(props: RegisterOverviewProps): ReactNode {
       {props.children}
       <SummaryTileRow>
         <SummaryTile
-          icon="archive"
+          icon="cube"
           tone="primary"
           count={containerCount}
           caption={t('search.totals.containers')}

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 
-import { findBestMatch } from '@/domain/search/findBestMatch';
+import { selectMatchingTexts } from '@/domain/search/selectMatchingTexts';
 import { parseSearchTerms } from '@/domain/search/searchText';
 import type { Selection } from '@/hooks/search/useSelection';
 import type { SearchRequest, SearchResult } from '@/services/search/searchContainers';
@@ -18,14 +18,13 @@ interface SearchResultListProps {
   onEndReached: () => void;
 }
 
-/** Line 3: the inventory line or property that matches best, or else the property. */
+/** Line 3: the inventory lines that match, or else the property. */
 function selectDetail(
   { inventoryText, propertyName }: SearchResult,
   terms: readonly string[],
 ): string {
-  return (
-    findBestMatch([...(inventoryText?.split('\n') ?? []), propertyName], terms) ?? propertyName
-  );
+  const texts = [...(inventoryText?.split('\n') ?? []), propertyName];
+  return selectMatchingTexts(texts, terms).join('\n') || propertyName;
 }
 
 export function SearchResultList(props: SearchResultListProps): ReactNode {

@@ -69,6 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 0,
     width: '100%',
     maxWidth: 340,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.dialog,
     backgroundColor: colors.card,
     boxShadow: colors.dialogShadow,

@@ -15,7 +15,7 @@ export const search = {
   locations: 'Locations',
   stocktake: 'Stocktake',
   moreValues: { site: 'More sites', docType: 'More types' },
-  select: 'Select containers',
+  select: 'Select',
   selectHint: 'Select containers to move',
   moveSelected_one: 'Move {{count, number}} container',
   moveSelected_other: 'Move {{count, number}} containers',

@@ -5,7 +5,7 @@ export const search: JapaneseMessages<typeof english> = {
   fieldLabel: '検索',
   placeholder: '物件名・書類名・番号',
   clear: '検索語を消去',
-  firstRun: 'まだ箱がありません。「登録」から始めましょう。',
+  firstRun: 'まだ箱がありません。\n「登録」から始めましょう。',
   firstRunMessage:
     '箱にラベルを貼り、書類を数枚撮影するだけで、誰でも保管先を探せるようになります。',
   captureFirst: '箱を登録する',
@@ -19,7 +19,7 @@ export const search: JapaneseMessages<typeof english> = {
   locations: '保管先一覧',
   stocktake: '棚卸',
   moreValues: { site: 'ほかの保管場所', docType: 'ほかの種別' },
-  select: '箱を選択',
+  select: '選択',
   selectHint: '移動する箱を選択',
   moveSelected_other: '{{count, number}}件を移動',
   unregistered: '{{labelNo}} は未登録です',

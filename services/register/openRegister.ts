@@ -4,6 +4,7 @@ import type { AppServices } from '../appServices';
 import { recordPendingChange } from '../backup/backupState';
 import { openMigratedDatabase } from '../database/openMigratedDatabase';
 import { advanceNextLabelNo } from '../labels/nextLabelNo';
+import { reconcileStocktakes } from '../stocktake/reconcileStocktakes';
 import { queueSyncOps } from '../sync/queueSyncOps';
 import { rebuildSearchRows, recordDuplicateLabelNos, updateDeletionRows } from './derivedTables';
 import { upsertEntities } from './entityTables';
@@ -32,6 +33,7 @@ async function storeBatch(
   await rebuildSearchRows(transaction, [...containerIds]);
   await updateDeletionRows(transaction, containers, transaction.timestamp);
   await recordDuplicateLabelNos(transaction, containers);
+  await reconcileStocktakes(transaction, containers);
   await recordPendingChange(transaction, transaction.timestamp);
   if (origin === 'local') await queueSyncOps(transaction, batch);
 }

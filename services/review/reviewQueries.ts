@@ -7,6 +7,7 @@ import {
 import { SUMMARY_COLUMNS } from '../containers/containerQueries';
 import { queryCount } from '../database/bulkStatements';
 import type { SqlExecutor } from '../database/sqlTypes';
+import { countMissingContainers, listMissingContainers } from '../stocktake/missingContainers';
 
 export type ReviewCause = 'duplicate' | 'missing' | UndecidedReason;
 
@@ -41,7 +42,7 @@ export async function listReviewGroups(executor: SqlExecutor): Promise<ReviewGro
   );
   const groups: ReviewGroup[] = [
     { cause: 'duplicate', containers: duplicates },
-    { cause: 'missing', containers: [] },
+    { cause: 'missing', containers: await listMissingContainers(executor) },
     ...UNDECIDED_REASONS.map((cause) => ({
       cause,
       containers: undecidedContainers.filter(({ undecidedReason }) => undecidedReason === cause),
@@ -56,5 +57,5 @@ export async function countReviewItems(executor: SqlExecutor): Promise<number> {
     executor,
     `SELECT (SELECT count(*) FROM ${UNDECIDED_SOURCE}) + (SELECT count(*) FROM ${DUPLICATE_SOURCE}) AS count`,
   );
-  return count;
+  return count + (await countMissingContainers(executor));
 }

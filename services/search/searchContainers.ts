@@ -12,8 +12,8 @@ export const SEARCH_PAGE_SIZE = 20;
 
 export interface SearchRequest {
   query: string;
-  site?: string | null;
-  docType?: string | null;
+  site?: string;
+  docType?: string;
 }
 
 export interface SearchResult extends ContainerSummary {

@@ -14,7 +14,7 @@ import {
   HIRAGANA_NAME_WORDS,
   LOCATION_LABELS,
   NAME_TERMINATORS,
-  NON_PLACE_CHARACTERS,
+  NOUN_ENDINGS,
   PROPERTY_LABELS,
 } from './vocabulary/properties';
 import { buildAlternation } from './vocabulary/wordList';
@@ -75,36 +75,45 @@ const LEADING_LABEL = buildAlternation(
 );
 /** What runs into a name when OCR drops spaces: a label, a lot number, a fiscal year. */
 const LEADING_NOISE = new RegExp(
-  `^(?:${LEADING_LABEL}|[^ァ-ヺ]{0,24}(?:丁目|番地|\\d番(?!館)|年度|月分|[場件物]名)(?:[\\d番号]*)|\\d+(?:号|F ?)?(?!番館|号館)|仮称)+`,
+  `^(?:${LEADING_LABEL}|[^ァ-ヺ荘寮]{0,24}(?:丁目|番地|\\d番(?!館)|年度|月分|[場件物]名)(?:[\\d番号]*)|\\d+(?:号|F ?)?(?!番館|号館)|仮称)+`,
 );
 const CONTINUATION = new RegExp(
   `^(?:[IVX]{1,4}|第?(?:\\d|${KANJI_NUMERAL})(?:番館|号館)|[東西南北本新別]館|アネックス|${BUILDING_SUFFIX})$`,
 );
 const LOANWORD = `(?:${KATAKANA}|・){2,}|[A-Z][A-Za-z]{3,}(?: [A-Z][A-Za-z]+)*`;
+/** ヶ, ケ, ノ and ツ join the kanji of a place name: 新百合ヶ丘, 虎ノ門. */
+const PLACE = '(?:[^ァ-ヺ]|[ヶケノツ](?=[一-龠])){1,8}';
 const NAME_SHAPE = new RegExp(
-  `^(?<prefix>${KANJI}{0,5})(?<loanword>${LOANWORD})(?<place>[^ァ-ヺ]{0,8}|[^ァ-ヺ]{1,8}${KATAKANA}{3,})$`,
+  `^${KANJI}{0,5}(?:${LOANWORD})(?:${PLACE}(?:${KATAKANA}{3,})?)?$`,
   'u',
 );
+const TYPICAL_NAME_START = /^[ァ-ヺー・A-Za-z]{3,}[一-龠ぁ-ん][一-龠ぁ-ん々ヶケノツ]/;
 const COMMON_LOANWORD = new RegExp(buildAlternation(COMMON_LOANWORDS));
-const NON_PLACE_CHARACTER = new RegExp(`[${NON_PLACE_CHARACTERS}]`);
+const COMMON_NOUN_ENDING = new RegExp(
+  `(?:${buildAlternation(COMMON_LOANWORDS)}ー?|[${NOUN_ENDINGS}])(?<![千能田]代)$`,
+);
 const KATAKANA_ONLY = new RegExp(`^(?:${KATAKANA}|・)+$`);
 
 export function hasBuildingWord(name: string): boolean {
   return HAS_BUILDING_WORD.test(name) && !FALSE_BUILDING_WORD.test(name);
 }
 
+/** Whether `name` ends like a thing or a task: アパート経営セミナー, マンション共益費. */
+export function endsWithCommonNoun(name: string): boolean {
+  return COMMON_NOUN_ENDING.test(name);
+}
+
 /** Whether `name` is a loanword with at most a place name around it, rather than a common noun. */
 export function hasNameShape(name: string): boolean {
-  const { prefix = '', loanword = '', place = '' } = NAME_SHAPE.exec(name)?.groups ?? {};
-  if (name.length < MIN_UNMARKED_NAME_LENGTH || loanword === '') return false;
   // Any capitalised English word has the shape of a loanword.
-  if (/^[ -~]+$/.test(name)) return false;
-  return !COMMON_LOANWORD.test(name) && !NON_PLACE_CHARACTER.test(prefix + place);
+  const isEnglish = /^[ -~]+$/.test(name);
+  if (isEnglish || name.length < MIN_UNMARKED_NAME_LENGTH || !NAME_SHAPE.test(name)) return false;
+  return !COMMON_LOANWORD.test(name) && !endsWithCommonNoun(name);
 }
 
 /** Most names without a building word are a loanword and then a place: レオーネ西船橋. */
 export function hasTypicalNameShape(name: string): boolean {
-  return hasNameShape(name) && /^[ァ-ヺー・A-Za-z]{3,}[一-龠ぁ-ん]{2}/.test(name);
+  return TYPICAL_NAME_START.test(name) && hasNameShape(name);
 }
 
 export function isNameLike(name: string): boolean {

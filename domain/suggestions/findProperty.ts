@@ -1,4 +1,5 @@
 import {
+  endsWithCommonNoun,
   findNameRuns,
   hasBuildingWord,
   hasNameShape,
@@ -7,7 +8,7 @@ import {
   type NameMatch,
 } from './buildingNames';
 import { findLabelledName } from './findLabelledName';
-import { ADDRESS, isLocationField, isPartyAddress, type LineContext } from './nameContext';
+import { isLocationField, isPartyAddress, type LineContext } from './nameContext';
 import type { PageLine } from './splitPageLines';
 
 export interface PropertyMatch extends NameMatch {
@@ -27,7 +28,7 @@ const SCORES = {
   typicalNameShape: 2,
   nameShape: 1,
   roomNumber: 2,
-  ownLine: 1,
+  standsAlone: 1,
   repeated: 1,
   minimum: 3,
 };
@@ -35,10 +36,13 @@ const SCORES = {
 const ROOM =
   /^[ (」・]?(?:[A-Z東西南北\d]号?棟|(?:\d{1,2}階 ?)?(?:[A-Z]?-?(?!19\d\d|20\d\d)\d{3,4}(?= ?(?:号|\)|$)| [^\d])|[A-Z\d〇一二三四五六七八九十]{1,4} ?号室))/;
 const RESIDENTS = /^ ?(?:(?:団地)?管理組合|自治会|ご?入居者|居住者|にお住まい|にご入居)/;
-const OWN_LINE_SUFFIX = /^[ )】」]*(?:$|御中|様|共用|第?\d+[期回]|管理規約|使用細則|.{0,8}工事)/;
+/** What follows a building as an addressee, a site or the subject of a document. */
+const BUILDING_CONTEXT =
+  /^[ )】」]*(?:御中|様|共用|管理[員人]?室|第?\d+[期回]|管理規約|使用細則|.{0,8}(?:工事|清掃|点検|保守|巡回)|にて|において)/;
 const NAME_LABEL = /(?:名称|物件|現場名?|建物)[ :]*$/;
 
 function scoreWording({ name, before, after }: NameMatch): number {
+  if (endsWithCommonNoun(name) && !ROOM.test(after)) return 0;
   if (hasBuildingWord(name)) return SCORES.buildingWord;
   if (hasTypicalNameShape(name)) return SCORES.typicalNameShape;
   if (hasNameShape(name)) return SCORES.nameShape;
@@ -55,13 +59,13 @@ function scoreUnlabelledName(match: NameMatch, context: LineContext, pageText: s
   if (RESIDENTS.test(after)) return wordingScore + SCORES.ownersAssociation;
   if (isPartyAddress(match, context, pageText)) return 0;
 
-  const isOwnLine = /^[(【「]?$/.test(before) && OWN_LINE_SUFFIX.test(after);
+  const isOwnLine = /^[(【「]?$/.test(before) && /^[)】」]?$/.test(after);
   const isRepeated = pageText.indexOf(name) !== pageText.lastIndexOf(name);
   return (
     wordingScore +
     (isLocationField(match, context) ? SCORES.locationLabel : 0) +
     (ROOM.test(after) ? SCORES.roomNumber : 0) +
-    (isOwnLine && !ADDRESS.test(name + after) ? SCORES.ownLine : 0) +
+    (isOwnLine || BUILDING_CONTEXT.test(after) ? SCORES.standsAlone : 0) +
     (isRepeated ? SCORES.repeated : 0)
   );
 }

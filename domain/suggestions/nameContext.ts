@@ -20,6 +20,7 @@ const ENDS_WITH_LOCATION_LABEL = new RegExp(
 );
 const INTRODUCES_QUOTED_NAME =
   /(?:住宅|建物|物件|マンション|アパート|ビル|通称|名称|所有の) ?[「『(]$/;
+const PROPERTY_COLUMN_HEADER = /^(?!.*\d)(?:.* )?(?:物件|建物|現場)(?: |$)/;
 const PARTY_ADDRESS_LABEL = new RegExp(
   `(?<!物件|建物|現場|場所)${buildAlternation(PARTY_ADDRESS_LABELS)}`,
 );
@@ -39,6 +40,7 @@ function getLeadingText({ before }: NameMatch, { previousText }: LineContext): s
 export function isLocationField(match: NameMatch, context: LineContext): boolean {
   return (
     INTRODUCES_QUOTED_NAME.test(match.before) ||
+    PROPERTY_COLUMN_HEADER.test(context.previousText) ||
     ENDS_WITH_LOCATION_LABEL.test(match.before || context.previousText) ||
     STARTS_WITH_LOCATION_LABEL.test(getLeadingText(match, context))
   );

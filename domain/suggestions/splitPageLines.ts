@@ -11,6 +11,8 @@ export interface PageLine {
 
 /** Headings and labelled fields are short, and the bound keeps every per-line rule linear. */
 const MAX_LINE_LENGTH = 160;
+const MAX_SEGMENT_LENGTH = 2;
+const MIN_SEGMENTED_SHARE = 0.7;
 const LETTER_SPACED_RUN = /(?<![^ ])[^ !-~](?: [^ !-~])+(?![^ :])/g;
 const SPACED_DIGITS = /(?<![\d,.A-Z-])\d{1,2}(?: \d){1,3}(?= ?[号番])/g;
 const MISREAD_LONG_VOWEL = /(?<=[ァ-ヶ])[一-](?=[ァ-ヶ])/g;
@@ -19,8 +21,8 @@ const SPLIT_KATAKANA = /(?<=[ァ-ヶー]) (?=[ンーッャュョァィゥェォ]
 /** Some engines put a space after every word, so that spaces say nothing about fields. */
 function isWordSegmented(normalizedText: string): boolean {
   const tokens = normalizedText.split(/[ \n]/).filter((token) => /^[^!-~]+$/.test(token));
-  const shortTokenCount = tokens.filter((token) => token.length <= 2).length;
-  return shortTokenCount >= tokens.length * 0.8;
+  const shortTokens = tokens.filter((token) => token.length <= MAX_SEGMENT_LENGTH);
+  return shortTokens.join('').length >= tokens.join('').length * MIN_SEGMENTED_SHARE;
 }
 
 function repairLine(line: string, hasUnreliableSpaces: boolean): string {

@@ -100,9 +100,12 @@ export const NON_HEADINGS = splitWords(`
 /** For a page without a heading: a type applies when all of its patterns occur on the page. */
 export const BODY_TYPE_CUES: readonly { docType: string; patterns: readonly RegExp[] }[] = [
   { docType: '議事録', patterns: [/議案/, /議長|可決|承認された/] },
-  { docType: '請求書', patterns: [/[ご御]請求(?:申し上げ|いたし|金額|額)/] },
+  { docType: '請求書', patterns: [/[ご御]請求(?:申し上げ|いたし|金額|額)|請求(?:日|書?番号)/] },
   { docType: '領収書', patterns: [/(?:領収|受領)(?:いた|致)?しました/, /[円¥]/] },
-  { docType: '見積書', patterns: [/[お御]見積も?り?(?:申し上げ|いたし|金額)/] },
+  {
+    docType: '見積書',
+    patterns: [/[お御]見積も?り?(?:申し上げ|いたし|金額)|見積(?:番号|有効期限)/],
+  },
   { docType: '規約', patterns: [/第.{1,3}条/, /区分所有者|組合員/] },
   { docType: '契約書', patterns: [/第.{1,3}条/, /本契約|この契約|甲(?:は|及び|に)|乙は/] },
   { docType: '手紙', patterns: [/拝啓|謹啓|前略/, /敬具|敬白|草々|かしこ/] },

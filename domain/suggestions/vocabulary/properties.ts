@@ -13,7 +13,7 @@ export const BUILDING_WORDS = splitWords(`
 `);
 
 /** Words that mark a building name only at its end. */
-export const BUILDING_SUFFIXES = splitWords(`荘 団地 駐車場 社宅 寮 番館 貸家 長屋 ビル`);
+export const BUILDING_SUFFIXES = splitWords(`荘 苑 団地 駐車場 社宅 寮 番館 貸家 長屋 ビル`);
 
 export const ENGLISH_BUILDING_WORDS = splitWords(`
   Building Bldg Tower Towers Residence Residences Heights Court House Hills Apartments Mansion Plaza
@@ -41,7 +41,7 @@ export const LOCATION_LABELS = splitWords(`
   物件 対象物件 目的物件 賃貸物件 契約物件 管理物件 入居物件 申込物件 本物件 物件の表示 建物の表示 建物
   対象建物 名称 現場 現場名 件名 工事名 工事名称 工事件名 業務名 工事場所 施工場所 作業場所 設置場所
   点検場所 検査場所 実施場所 使用場所 ご使用場所 納入場所 納入先 納品場所 納品先 採水場所 場所 所在地 所在
-  物件所在地 物件住所 保険の対象 保険の目的 対象 但し 但 訪問先 Re Subject Location Premises Property Site
+  物件所在地 物件住所 保険の対象 保険の目的 対象 但し 但 訪問先 届け先 お届け先 Re Subject Location Premises Property Site
 `);
 
 /** Labels whose value is where a party lives or works, not the property. */
@@ -72,7 +72,7 @@ export const NAME_TERMINATORS = splitWords(`
   増築 解体 大規模 修繕 補修 原状回復 リフォーム 工事 塗装 清掃 点検 保守 定期 日常 長期 植栽 収支 月次 年間
   会計 決算 退去 解約 更新 担当 電話 氏名 竣工 建替 一式 全体 全戸 地下 平成 令和 昭和 物件 建物 鍵
   耐震 診断 調査 検査 業務 作業 交換 修理 撤去 取替 剪定 除草 漏水 雨漏 騒音 滞納 未収 入金 送金 支払 請求
-  見積 火災 地震 損害 駐車場使用 駐車場契約 駐車料 看板 掲示 現地 現況 売却 購入 譲渡 名義 図面 規約 関係
+  見積 火災 地震 損害 駐車場使用 駐車場契約 駐車料 看板 掲示 現地 現況 売却 購入 譲渡 名義 図面 規約 関係 経営 運営 投資 生活
   TEL FAX No Room
 `);
 
@@ -107,9 +107,10 @@ export const COMMON_LOANWORDS = splitWords(`
   ピロティ ポーチ スロープ アプローチ シャフト ピット マンホール グレーチング キュービクル ステッカー プレート
   トナー パソコン プリンタ ソフト ビス ボルト ドア キー ロック ペンキ ベニヤ サイディング スレート ゴム
   ガイド ルール マナー イベント キャンペーン スケジュール グループ チーム ブランド メーカー フリーレント セルフ
+  セミナー コンサル アドバイス サンプル クラック
   Total Date Name Address Tenant Landlord Lessor Lessee Rent Term Page Invoice Amount Dear Payment
 `);
 
-/** Kanji that end common nouns and company names, and are rare in place names. */
-export const NON_PLACE_CHARACTERS =
-  '費料代額証書票表機器具材品式率税数量等用者員課係社店業務換置替修理検査険約払吹塗貼済類製型剤処送輸信氏様';
+/** Kanji that end common nouns and company names, and hardly ever a place name. */
+export const NOUN_ENDINGS =
+  '費料代額証書票表機器具材品式率税数量等用者員課係社店業務換置替査険約払済類製型剤付塗貼張板管線栓錠灯処送氏様性化法造時案';

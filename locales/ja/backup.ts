@@ -1,4 +1,79 @@
 import type { backup as english } from '../en/backup';
 import type { JapaneseMessages } from '../messageTypes';
 
-export const backup: JapaneseMessages<typeof english> = {};
+export const backup: JapaneseMessages<typeof english> = {
+  title: 'バックアップと復元',
+  reminder: '{{dayCount}}日以上バックアップされていない変更があります。',
+  reminderAction: '作成する',
+  status: {
+    empty: 'まだ登録がありません',
+    emptyDetail: '機種変更の場合は、前の端末のバックアップから復元できます。',
+    never: 'バックアップは未作成です',
+    neverDetail: '端末の紛失や故障に備えて作成してください。',
+    last: '前回：{{dateTime}}',
+    upToDate: 'その後、登録内容の変更はありません。',
+    pending: '{{date}}以降の変更は含まれていません。',
+  },
+  included: '含まれるもの',
+  includedDetail: 'すべての箱と収納内容、印刷済みの番号、棚卸',
+  excluded: '含まれないもの',
+  excludedDetail: '写真、読み取った文字、アクセスキー',
+  create: 'バックアップを作成',
+  creating: 'バックアップを作成しています',
+  saved: {
+    title: 'ファイルを保存しましたか？',
+    message: '共有ドライブなど、この端末以外の場所に保管してください。',
+    confirm: '保存しました',
+    cancel: 'まだ保存していない',
+  },
+  restore: {
+    title: '復元',
+    choose: 'バックアップから復元',
+    chooseDetail: 'この端末の新しい変更は残ります',
+    chooseAnother: '別のファイルを選ぶ',
+    checking: 'ファイルを確認しています',
+    restoring: '復元しています',
+    restoringDetail: 'キャンセルした場合、台帳は変更されません。',
+    madeAt: '{{dateTime}} 作成',
+    added: '追加',
+    updated: '更新',
+    unchanged: '変更なし',
+    revived: '削除を取消',
+    mergeNote: 'この端末の台帳と統合します。新しい変更は失われません。',
+    nothingNew: 'このバックアップの内容は、すべてこの端末にあります。',
+    stocktakes_other: '棚卸{{count, number}}回分が追加されます。',
+    removed_other: 'バックアップで削除済みの{{count, number}}件は、この端末でも削除されます。',
+    duplicates_other:
+      '{{count, number}}件の管理番号がほかの箱と重複します。どちらも残り、「要確認」に表示されます。',
+    deletedSince_other: 'その後に削除した箱：{{count, number}}件',
+    keepDeleted: '削除したままにする',
+    revive: '台帳に戻す',
+    confirm: '復元する',
+    finished: '復元しました',
+    blocked_other:
+      '次の{{count, number}}件は、管理番号が使用中のため戻していません。タップすると、新しい番号で戻せます。',
+  },
+  problems: {
+    unchanged: '台帳は変更されていません。',
+    notBackup: {
+      title: 'バックアップファイルではありません',
+      message: '名前が「tanafuda-backup」で始まるファイルを選んでください。',
+    },
+    truncated: {
+      title: 'ファイルが途中で切れています',
+      message: 'もう一度コピーまたはダウンロードしてください。',
+    },
+    damaged: {
+      title: 'ファイルが破損しています',
+      message: '別のコピーか、以前のバックアップをお試しください。',
+    },
+    newerVersion: {
+      title: '新しいバージョンのファイルです',
+      message: 'アプリを更新してから、やり直してください。',
+    },
+    tooLarge: {
+      title: 'ファイルが大きすぎます',
+      message: '上限は{{maxMegabytes}} MBです。正しいファイルか確認してください。',
+    },
+  },
+};

@@ -23,13 +23,6 @@ export async function readBackupState(executor: SqlExecutor): Promise<BackupStat
   return state;
 }
 
-export function writeBackupState(executor: SqlExecutor, state: BackupState): Promise<void> {
-  return executor.run(
-    'UPDATE backup_state SET lastBackupAt = ?, oldestPendingChangeAt = ?, changeCount = ?',
-    [state.lastBackupAt, state.oldestPendingChangeAt, state.changeCount],
-  );
-}
-
 /** A record keeps only its latest change times, so the oldest pending one is stored separately. */
 export function recordPendingChange(executor: SqlExecutor, timestamp: string): Promise<void> {
   return executor.run(
@@ -40,11 +33,29 @@ export function recordPendingChange(executor: SqlExecutor, timestamp: string): P
 }
 
 /** A change committed after the snapshot stays pending, dated at the snapshot. */
-export async function recordBackup(executor: SqlExecutor, snapshot: BackupSnapshot): Promise<void> {
-  const { changeCount } = await readBackupState(executor);
-  await writeBackupState(executor, {
-    lastBackupAt: snapshot.createdAt,
-    oldestPendingChangeAt: changeCount === snapshot.changeCount ? null : snapshot.createdAt,
-    changeCount,
-  });
+export function recordBackup(
+  executor: SqlExecutor,
+  { createdAt, changeCount }: BackupSnapshot,
+): Promise<void> {
+  return executor.run(
+    `UPDATE backup_state SET lastBackupAt = ?,
+       oldestPendingChangeAt = CASE WHEN changeCount = ? THEN NULL ELSE ? END`,
+    [createdAt, changeCount, createdAt],
+  );
+}
+
+/**
+ * What a restore writes is held by its file, so it adds no pending change. For a register that was
+ * empty, that file is also the last backup.
+ */
+export function recordRestore(
+  executor: SqlExecutor,
+  initialState: BackupState,
+  backupCreatedAt: string,
+): Promise<void> {
+  const wasEmpty = initialState.changeCount === 0;
+  return executor.run('UPDATE backup_state SET lastBackupAt = ?, oldestPendingChangeAt = ?', [
+    wasEmpty ? backupCreatedAt : initialState.lastBackupAt,
+    initialState.oldestPendingChangeAt,
+  ]);
 }

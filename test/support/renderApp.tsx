@@ -30,7 +30,10 @@ export async function renderApp({ services = createTestServices(), seed }: Rende
 
   return {
     services,
-    user: userEvent.setup(),
+    // A timer that fires outside act() would leave its render pending for the rest of the test.
+    user: userEvent.setup({
+      advanceTimers: (delayMs) => act(() => void jest.advanceTimersByTime(delayMs)),
+    }),
     /** A second handle for assertions. The running app is not notified of writes through it. */
     openRegister: () => openStoredRegister(services),
     restartApp: async () => {

@@ -1,7 +1,8 @@
 import { findDateMentions } from '@/domain/dates/findDateMentions';
 import { removeJapaneseSpaces } from '@/domain/dates/normalizePageText';
 
-import { cutAtNameEnd, isNameLike, isSpecificName } from './buildingNames';
+import { cutAtNameEnd } from './nameBoundaries';
+import { isNameLike, isSpecificName } from './nameWording';
 import { MISREAD_HEADING_ENDING } from './vocabulary/glyphs';
 
 const RULE_CHARACTER = '[\\s■□◆◇●○◎★☆*=~_|\\-・]';

@@ -28,8 +28,8 @@ const LAW_NAME_PREFIX = /(?:[^方工寸]法|法律|[政省行]令|条例|施行�
 const ENACTMENT_SUFFIX = /^(?:に|から|より)?(?:一部)?(?:施行|公布|改正|制定)/;
 const LAW_NAME = /民法|[^方工寸]法(?![人務])|[政省]令|条例/;
 const COURT_PREFIX = /(?:最判|最高裁|[高地]判|[高地]裁)(?:判決)?$/;
-/** Disclosure forms quote the day on which the seismic standard changed. */
-const SEISMIC_STANDARD_DATES = ['1981-05-31', '1981-06-01'];
+/** Forms quote the day on which a building standard changed: 昭和56年5月31日以前に着工. */
+const STANDARD_CUTOFF_SUFFIX = /^以[前降後].{0,8}(?:着工|着手|新築|建築|竣工|確認を受け)/;
 
 function buildContexts(text: string, mentions: readonly DateMention[]): DateContext[] {
   return mentions.map((mention, index) => {
@@ -82,11 +82,11 @@ function findBirthDates(contexts: readonly DateContext[]): Set<DateMention> {
   return birthDates;
 }
 
-function isStatuteCitation({ mention, prefix, suffix }: DateContext): boolean {
+function isStatuteCitation({ prefix, suffix }: DateContext): boolean {
   if (STATUTE_NUMBER.test(suffix) || LAW_NAME_PREFIX.test(prefix)) return true;
   if (COURT_PREFIX.test(prefix)) return true;
   if (ENACTMENT_SUFFIX.test(suffix) && LAW_NAME.test(prefix.slice(-24) + suffix)) return true;
-  return SEISMIC_STANDARD_DATES.includes(mention.date.startDate) && /^以[前降後]/.test(suffix);
+  return STANDARD_CUTOFF_SUFFIX.test(suffix);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { hasBuildingWord } from './buildingNames';
+import { hasBuildingWord } from './nameWording';
 import { getHeadingStem, hasHeadingEnding, hasKnownType } from './classifyDocument';
 import { cleanHeading } from './cleanHeading';
 import type { PageLine } from './splitPageLines';
@@ -20,6 +20,7 @@ const SCORES = {
   headingEnding: 6,
   letterSpaced: 3,
   sharesLine: -3,
+  subjectField: -2,
   afterBodyText: -4,
   perLine: -0.4,
   minimum: 2.5,
@@ -28,7 +29,7 @@ const SCORES = {
 const SUBJECT_LABEL =
   /^(?:件名|表題|標題|題名|図面名称?|図名|書類名|文書名|Subject|Re)(?: ?: ?| )/i;
 const SENTENCE =
-  /。|(?:ます|です|ました|ません|ください|下さい|する|した|こと|とおり|通り)[.,、]?$|[はがも]、|以下「/;
+  /。|(?:ます|です|ました|ません|ください|下さい|する|した|こと|とおり|通り)[.,、]?$|[はがも]、|以下「|(?:さん|様)[へに]/;
 const LIST_ITEM =
   /^(?:第.{1,4}(?:条|章|節|号議案)|※|注[\d):]|\(?\d{1,2}[.)]|[1-9]\d? (?![\d年月階])|[一二三四五六七八九十]、|\([^()]+\)$)/;
 const FIELD_VALUE =
@@ -70,7 +71,7 @@ function readCandidate({ text, isLetterSpaced }: PageLine): HeadingCandidate | n
   const heading = cleanHeading(subject);
   const score = scoreWording(heading);
   if (score !== null) {
-    const subjectScore = subject === text ? 0 : SCORES.sharesLine;
+    const subjectScore = subject === text ? 0 : SCORES.subjectField;
     return { heading, score: score + subjectScore + (isLetterSpaced ? SCORES.letterSpaced : 0) };
   }
 

@@ -4,12 +4,10 @@ import {
   continuesName,
   cutAtNameEnd,
   findNameRuns,
-  hasBuildingWord,
   isCompanyName,
-  isNameLike,
-  isSpecificName,
   type NameMatch,
-} from './buildingNames';
+} from './nameBoundaries';
+import { hasBuildingWord, isNameLike, isSpecificName } from './nameWording';
 import { ADDRESS } from './nameContext';
 import type { PageLine } from './splitPageLines';
 import { PROPERTY_LABELS } from './vocabulary/properties';

@@ -1,14 +1,13 @@
+import { findNameRuns, type NameMatch } from './nameBoundaries';
 import {
   endsWithCommonNoun,
-  findNameRuns,
   hasBuildingWord,
   hasNameShape,
   hasTypicalNameShape,
   isNameLike,
-  type NameMatch,
-} from './buildingNames';
+} from './nameWording';
 import { findLabelledName } from './findLabelledName';
-import { isLocationField, isPartyAddress, type LineContext } from './nameContext';
+import { ADDRESS, isLocationField, isPartyAddress, type LineContext } from './nameContext';
 import type { PageLine } from './splitPageLines';
 
 export interface PropertyMatch extends NameMatch {
@@ -20,6 +19,7 @@ interface ScoredMatch extends PropertyMatch {
 }
 
 const MAX_LINE_COUNT = 200;
+const MAX_LABEL_LENGTH = 12;
 const SCORES = {
   propertyLabel: 14,
   ownersAssociation: 6,
@@ -33,12 +33,16 @@ const SCORES = {
   minimum: 3,
 };
 
-const ROOM =
-  /^[ (」・]?(?:[A-Z東西南北\d]号?棟|(?:\d{1,2}階 ?)?(?:[A-Z]?-?(?!19\d\d|20\d\d)\d{3,4}(?= ?(?:号|\)|$)| [^\d])|[A-Z\d〇一二三四五六七八九十]{1,4} ?号室))/;
+const WING = '[A-Z東西南北\\d]号?棟';
+/** Three or four digits that are not a year and are not followed by an amount. */
+const BARE_ROOM = '[A-Z]?-?(?!19\\d\\d|20\\d\\d)\\d{3,4}(?= ?(?:号|\\)|$)|の| [^\\d])';
+const MARKED_ROOM = '[A-Z\\d〇一二三四五六七八九十]{1,4} ?号室';
+const ROOM = new RegExp(`^[ (」・]?(?:${WING}|(?:\\d{1,2}階 ?)?(?:${BARE_ROOM}|${MARKED_ROOM}))`);
 const RESIDENTS = /^ ?(?:(?:団地)?管理組合|自治会|ご?入居者|居住者|にお住まい|にご入居)/;
 /** What follows a building as an addressee, a site or the subject of a document. */
 const BUILDING_CONTEXT =
   /^[ )】」]*(?:御中|様|共用|管理[員人]?室|第?\d+[期回]|管理規約|使用細則|.{0,8}(?:工事|清掃|点検|保守|巡回)|にて|において)/;
+const BARE_ADDRESS = /^[^ ]+[市区町村][^ ]*\d[^ ]*$/;
 const NAME_LABEL = /(?:名称|物件|現場名?|建物)[ :]*$/;
 
 function scoreWording({ name, before, after }: NameMatch): number {
@@ -59,21 +63,29 @@ function scoreUnlabelledName(match: NameMatch, context: LineContext, pageText: s
   if (RESIDENTS.test(after)) return wordingScore + SCORES.ownersAssociation;
   if (isPartyAddress(match, context, pageText)) return 0;
 
+  // After 場所, a bare loanword is more often a part of a building or a shop than a name.
+  const isVaguePlace =
+    wordingScore === SCORES.nameShape && /場所|箇所/.test(before) && !ADDRESS.test(before);
   const isOwnLine = /^[(【「]?$/.test(before) && /^[)】」]?$/.test(after);
   const isRepeated = pageText.indexOf(name) !== pageText.lastIndexOf(name);
   return (
     wordingScore +
-    (isLocationField(match, context) ? SCORES.locationLabel : 0) +
+    (isLocationField(match, context) && !isVaguePlace ? SCORES.locationLabel : 0) +
     (ROOM.test(after) ? SCORES.roomNumber : 0) +
     (isOwnLine || BUILDING_CONTEXT.test(after) ? SCORES.standsAlone : 0) +
     (isRepeated ? SCORES.repeated : 0)
   );
 }
 
+/** An address on its own line is joined to the label above it. */
 function getLineContext(lines: readonly PageLine[], lineIndex: number): LineContext {
+  const labelText = lines[lineIndex - 2]?.text ?? '';
+  const previousText = lines[lineIndex - 1]?.text ?? '';
+  const nextText = lines[lineIndex + 1]?.text ?? '';
+  const isLabelledAddress = labelText.length <= MAX_LABEL_LENGTH && BARE_ADDRESS.test(previousText);
   return {
-    previousText: lines[lineIndex - 1]?.text ?? '',
-    nextText: lines[lineIndex + 1]?.text ?? '',
+    previousText: isLabelledAddress ? `${labelText} ${previousText}`.trim() : previousText,
+    nextText,
   };
 }
 

@@ -1,5 +1,5 @@
 import type { PageFacts } from './analyzePage';
-import { MAX_NAME_LENGTH } from './buildingNames';
+import { MAX_NAME_LENGTH } from './nameWording';
 import { createComparisonKey, isNearMiss } from './textSimilarity';
 
 /** The register's property names by comparison key. */

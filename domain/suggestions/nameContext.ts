@@ -1,4 +1,4 @@
-import type { NameMatch } from './buildingNames';
+import type { NameMatch } from './nameBoundaries';
 import { COMPANY_FORMS, LOCATION_LABELS, PARTY_ADDRESS_LABELS } from './vocabulary/properties';
 import { buildAlternation } from './vocabulary/wordList';
 

@@ -12,6 +12,11 @@ export const BUILDING_WORDS = splitWords(`
   パーキング ガレージ モータープール
 `);
 
+/** Building words that also name a kind of building: 分譲マンション. */
+export const BUILDING_KINDS = splitWords(`
+  マンション アパート タワー ハウス テラス ガレージ パーキング メゾネット フラット コート ガーデン ハイツ コーポ
+`);
+
 /** Words that mark a building name only at its end. */
 export const BUILDING_SUFFIXES = splitWords(`荘 苑 団地 駐車場 社宅 寮 番館 貸家 長屋 ビル`);
 
@@ -107,7 +112,7 @@ export const COMMON_LOANWORDS = splitWords(`
   ピロティ ポーチ スロープ アプローチ シャフト ピット マンホール グレーチング キュービクル ステッカー プレート
   トナー パソコン プリンタ ソフト ビス ボルト ドア キー ロック ペンキ ベニヤ サイディング スレート ゴム
   ガイド ルール マナー イベント キャンペーン スケジュール グループ チーム ブランド メーカー フリーレント セルフ
-  セミナー コンサル アドバイス サンプル クラック
+  コンビニエンス セミナー コンサル アドバイス サンプル クラック
   Total Date Name Address Tenant Landlord Lessor Lessee Rent Term Page Invoice Amount Dear Payment
 `);
 

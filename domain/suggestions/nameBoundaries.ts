@@ -1,20 +1,16 @@
+// Where a name starts and ends within a line of Japanese, which has no spaces to tell.
 import { removeJapaneseSpaces } from '@/domain/dates/normalizePageText';
 
 import { findAllMatches } from './findAllMatches';
+import { BUILDING_SUFFIX, BUILDING_WORD, isSpecificName, KANJI, KATAKANA } from './nameWording';
 import { DOCUMENT_TYPES } from './vocabulary/documentTypes';
 import {
-  BUILDING_SUFFIXES,
   BUILDING_WORDS,
-  COMMON_LOANWORDS,
   COMPANY_FORMS,
   COMPANY_SUFFIXES,
-  ENGLISH_BUILDING_WORDS,
-  FALSE_BUILDING_WORDS,
-  GENERIC_MODIFIERS,
   HIRAGANA_NAME_WORDS,
   LOCATION_LABELS,
   NAME_TERMINATORS,
-  NOUN_ENDINGS,
   PROPERTY_LABELS,
 } from './vocabulary/properties';
 import { buildAlternation } from './vocabulary/wordList';
@@ -26,29 +22,20 @@ export interface NameMatch {
   after: string;
 }
 
-export const MAX_NAME_LENGTH = 40;
-const MIN_UNMARKED_NAME_LENGTH = 4;
-const KATAKANA = '[ァ-ヺー]';
-const KANJI = '[\\p{Script=Han}々]';
 const KANJI_NUMERAL = '[〇一二三四五六七八九十百壱弐参]';
 
-const BUILDING_WORD = buildAlternation(BUILDING_WORDS);
-const BUILDING_SUFFIX = buildAlternation(BUILDING_SUFFIXES);
-const ENGLISH_BUILDING_WORD = `\\b${buildAlternation(ENGLISH_BUILDING_WORDS)}\\b`;
-const HAS_BUILDING_WORD = new RegExp(
-  `${BUILDING_WORD}|.${BUILDING_SUFFIX}$|${ENGLISH_BUILDING_WORD}`,
-  'i',
-);
-const FALSE_BUILDING_WORD = new RegExp(buildAlternation(FALSE_BUILDING_WORDS));
-const GENERIC_NAME = new RegExp(
-  `^${buildAlternation([...GENERIC_MODIFIERS, ...BUILDING_SUFFIXES, 'マンション', 'アパート', 'タワー', 'ハウス', 'テラス', 'ガレージ', 'パーキング', 'メゾネット', 'フラット', 'コート', 'ガーデン', 'ハイツ', 'コーポ', '・'])}{1,5}$`,
-);
+/** 302号室, 一〇二号, 3階, 第24期, 4月分. */
+const COUNTED_NUMBER = `第?(?:\\d+|${KANJI_NUMERAL}+) ?(?:号(?!館)|階|期|回|年|月(?!極)|室|区画|号?棟|F\\b)`;
+/** A棟, A-203, 東棟. */
+const WING = '(?<![A-Za-z])[A-Z](?:棟|号|-?\\d{2,4})|[東西南北]棟';
+/** A room, an amount or an address. A shorter number may belong to the name: アネックス21. */
+const LONG_NUMBER = '\\d{3,}|\\d+[-/.,]\\d';
+const TERMINATOR = buildAlternation([
+  ...NAME_TERMINATORS,
+  ...DOCUMENT_TYPES.filter((type) => type.length > 2),
+]);
+const NAME_END = new RegExp(`${COUNTED_NUMBER}|${WING}|${LONG_NUMBER}|${TERMINATOR}`);
 
-/** A room, floor, wing, term or date: 302号室, 一〇二号, 3階, A棟, A-203, 第24期, 4月分. */
-const UNIT = `第?(?:\\d+|${KANJI_NUMERAL}+) ?(?:号(?!館)|階|期|回|年|月(?!極)|室|区画|号?棟|F\\b)|(?<![A-Za-z])[A-Z](?:棟|号|-?\\d{2,4})|[東西南北]棟|\\d{3,}|\\d+[-/.,]\\d`;
-const NAME_END = new RegExp(
-  `${UNIT}|${buildAlternation([...NAME_TERMINATORS, ...DOCUMENT_TYPES.filter((type) => type.length > 2)])}`,
-);
 const HIRAGANA_NAME_WORD = buildAlternation(HIRAGANA_NAME_WORDS);
 /** の and が join the parts of a place name: 桜の杜, 自由が丘. */
 const PLACE_PARTICLE = `(?<=${KANJI}|り)(?:が(?=[丘岡崎谷浜原])|の(?=[杜森丘里郷内宮台水]))`;
@@ -80,54 +67,10 @@ const LEADING_NOISE = new RegExp(
 const CONTINUATION = new RegExp(
   `^(?:[IVX]{1,4}|第?(?:\\d|${KANJI_NUMERAL})(?:番館|号館)|[東西南北本新別]館|アネックス|${BUILDING_SUFFIX})$`,
 );
-const LOANWORD = `(?:${KATAKANA}|・){2,}|[A-Z][A-Za-z]{3,}(?: [A-Z][A-Za-z]+)*`;
-/** ヶ, ケ, ノ and ツ join the kanji of a place name: 新百合ヶ丘, 虎ノ門. */
-const PLACE = '(?:[^ァ-ヺ]|[ヶケノツ](?=[一-龠])){1,8}';
-const NAME_SHAPE = new RegExp(
-  `^${KANJI}{0,5}(?:${LOANWORD})(?:${PLACE}(?:${KATAKANA}{3,})?)?$`,
-  'u',
-);
-const TYPICAL_NAME_START = /^[ァ-ヺー・A-Za-z]{3,}[一-龠ぁ-ん][一-龠ぁ-ん々ヶケノツ]/;
-const COMMON_LOANWORD = new RegExp(buildAlternation(COMMON_LOANWORDS));
-const COMMON_NOUN_ENDING = new RegExp(
-  `(?:${buildAlternation(COMMON_LOANWORDS)}ー?|[${NOUN_ENDINGS}])(?<![千能田]代)$`,
-);
 const KATAKANA_ONLY = new RegExp(`^(?:${KATAKANA}|・)+$`);
-
-export function hasBuildingWord(name: string): boolean {
-  return HAS_BUILDING_WORD.test(name) && !FALSE_BUILDING_WORD.test(name);
-}
-
-/** Whether `name` ends like a thing or a task: アパート経営セミナー, マンション共益費. */
-export function endsWithCommonNoun(name: string): boolean {
-  return COMMON_NOUN_ENDING.test(name);
-}
-
-/** Whether `name` is a loanword with at most a place name around it, rather than a common noun. */
-export function hasNameShape(name: string): boolean {
-  // Any capitalised English word has the shape of a loanword.
-  const isEnglish = /^[ -~]+$/.test(name);
-  if (isEnglish || name.length < MIN_UNMARKED_NAME_LENGTH || !NAME_SHAPE.test(name)) return false;
-  return !COMMON_LOANWORD.test(name) && !endsWithCommonNoun(name);
-}
-
-/** Most names without a building word are a loanword and then a place: レオーネ西船橋. */
-export function hasTypicalNameShape(name: string): boolean {
-  return TYPICAL_NAME_START.test(name) && hasNameShape(name);
-}
-
-export function isNameLike(name: string): boolean {
-  return hasBuildingWord(name) || hasNameShape(name);
-}
 
 export function isCompanyName({ name, before, after }: NameMatch): boolean {
   return COMPANY_BEFORE.test(before) || COMPANY_WITHIN.test(name) || COMPANY_AFTER.test(after);
-}
-
-/** Whether `name` could identify one building: 分譲マンション and 月極駐車場 cannot. */
-export function isSpecificName(name: string): boolean {
-  const hasValidLength = name.length >= 2 && name.length <= MAX_NAME_LENGTH;
-  return hasValidLength && !GENERIC_NAME.test(name) && !/^[\d・ー]+$/.test(name);
 }
 
 /** Cuts `text` where a room number or a word that follows names begins. */

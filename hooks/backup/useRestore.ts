@@ -14,7 +14,7 @@ import { type Action, useAction } from '../useAction';
 import { type LongWork, useLongWork } from '../useLongWork';
 
 export type RestoreStep =
-  | { name: 'refused'; fileName: string; problem: BackupFileProblem }
+  | { name: 'refused'; problem: BackupFileProblem }
   | { name: 'preview'; fileName: string; fileBytes: Uint8Array; preview: RestorePreview }
   | { name: 'result'; result: RestoreResult };
 
@@ -22,7 +22,10 @@ export interface Restore extends Pick<LongWork, 'progress' | 'cancel'> {
   /** `null` until a file has been checked. */
   step: RestoreStep | null;
   chooseFile: Action<[]>;
-  confirm: Action<[fileBytes: Uint8Array, revivesDeleted: boolean]>;
+  revivesDeleted: boolean;
+  setRevivesDeleted(revivesDeleted: boolean): void;
+  confirm: Action<[fileBytes: Uint8Array]>;
+  /** Also cancels work in progress. */
   reset(): void;
 }
 
@@ -30,29 +33,35 @@ export function useRestore(): Restore {
   const { register, services } = useRuntime();
   const { progress, run, cancel } = useLongWork();
   const [step, setStep] = useState<RestoreStep | null>(null);
+  const [revivesDeleted, setRevivesDeleted] = useState(false);
 
   const chooseFile = useAction(async () => {
     const file = await services.filePicker.pickFile();
     if (!file) return;
-    const fileName = file.name;
+    setRevivesDeleted(false);
     await run(async (reportProgress) => {
       try {
         const fileBytes = await readBackupFile(file);
         const preview = await previewRestore(register.database, fileBytes, reportProgress);
-        setStep({ name: 'preview', fileName, fileBytes, preview });
+        setStep({ name: 'preview', fileName: file.name, fileBytes, preview });
       } catch (error) {
         if (!(error instanceof BackupFileError)) throw error;
-        setStep({ name: 'refused', fileName, problem: error.problem });
+        setStep({ name: 'refused', problem: error.problem });
       }
     });
   });
 
-  const confirm = useAction((fileBytes: Uint8Array, revivesDeleted: boolean) =>
+  const confirm = useAction((fileBytes: Uint8Array) =>
     run(async (reportProgress) => {
       const result = await restoreBackup(register, fileBytes, { revivesDeleted, reportProgress });
       setStep({ name: 'result', result });
     }),
   );
 
-  return { step, chooseFile, confirm, progress, cancel, reset: () => setStep(null) };
+  function reset(): void {
+    cancel();
+    setStep(null);
+  }
+
+  return { step, chooseFile, revivesDeleted, setRevivesDeleted, confirm, progress, cancel, reset };
 }

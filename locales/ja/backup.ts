@@ -29,7 +29,6 @@ export const backup: JapaneseMessages<typeof english> = {
   restore: {
     title: '復元',
     choose: 'バックアップから復元',
-    chooseDetail: 'この端末の新しい変更は残ります',
     chooseAnother: '別のファイルを選ぶ',
     checking: 'ファイルを確認しています',
     restoring: '復元しています',
@@ -38,7 +37,6 @@ export const backup: JapaneseMessages<typeof english> = {
     added: '追加',
     updated: '更新',
     unchanged: '変更なし',
-    revived: '削除を取消',
     mergeNote: 'この端末の台帳と統合します。新しい変更は失われません。',
     nothingNew: 'このバックアップの内容は、すべてこの端末にあります。',
     stocktakes_other: '棚卸{{count, number}}回分が追加されます。',

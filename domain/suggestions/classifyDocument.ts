@@ -24,7 +24,7 @@ const ENGLISH_TYPE = new RegExp(
 const ENGLISH_HEADING = /^[A-Z][A-Za-z'-]*(?: (?:[A-Z][A-Za-z'-]*|of|for|to|and|&)){0,6}$/;
 /** What may follow the type in a heading: 証明書(建物), 報告書(案), 契約書控, 規約 第3版. */
 const QUALIFIER =
-  /(?:\([^()]*\)|[【〔[<][^【〔[<]*[】〕\]>]|控え?|写し?|綴り?|案|正本|副本|原本|その\d|第?\d+版|改[訂定正]版)$/;
+  /(?:\([^()]*\)|[【〔[<][^【〔[<]*[】〕\]>]|控え?|写し?|綴り?|案|(?<!募)集|正本|副本|原本|その\d|第?\d+版|改[訂定正]版)$/;
 
 /** Returns `heading` in modern glyphs and without trailing qualifiers. */
 export function getHeadingStem(heading: string): string {

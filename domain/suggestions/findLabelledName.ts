@@ -24,6 +24,7 @@ const PROPERTY_LABEL = new RegExp(
   'i',
 );
 
+const PRONUNCIATION_LABEL = /フリガナ|ふりがな|カナ/;
 const VALUE_OPENING = /^(?:\(仮称\)|[「『|]) ?/;
 const VALUE_CLOSING = /[(「」』、。,:|/]/;
 const NON_NAME = /^(?:なし|無し|余白|同上|未定|不明|空欄|[はをがのに]|別紙|上記|下記|[-ー_]+$)/;
@@ -68,7 +69,7 @@ export function findLabelledName(
 ): (NameMatch & { lineIndex: number }) | null {
   const text = lines[lineIndex]?.text ?? '';
   const label = PROPERTY_LABEL.exec(text);
-  if (!label) return null;
+  if (!label || PRONUNCIATION_LABEL.test(label[0])) return null;
 
   const value = text.slice(label.index + label[0].length);
   const sameLineMatch = readValue(value);

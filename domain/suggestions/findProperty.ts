@@ -41,7 +41,7 @@ const ROOM = new RegExp(`^[ (」・]?(?:${WING}|(?:\\d{1,2}階 ?)?(?:${BARE_ROOM
 const RESIDENTS = /^ ?(?:(?:団地)?管理組合|自治会|ご?入居者|居住者|にお住まい|にご入居)/;
 /** What follows a building as an addressee, a site or the subject of a document. */
 const BUILDING_CONTEXT =
-  /^[ )】」]*(?:御中|様|共用|管理[員人]?室|第?\d+[期回]|管理規約|使用細則|.{0,8}(?:工事|清掃|点検|保守|巡回)|にて|において)/;
+  /^[ )】」]*(?:御中|様|共用|管理[員人]?室|第?\d+[期回]|管理規約|使用細則|.{0,8}(?:工事|新築|清掃|点検|保守|巡回)|にて|において)/;
 const BARE_ADDRESS = /^[^ ]+[市区町村][^ ]*\d[^ ]*$/;
 const NAME_LABEL = /(?:名称|物件|現場名?|建物)[ :]*$/;
 
@@ -56,12 +56,19 @@ function scoreWording({ name, before, after }: NameMatch): number {
   return isNamedByContext && name.length >= 4 ? SCORES.nameShape : 0;
 }
 
+/** An issuer signs with its trade name above its address or phone number. */
+function isTradeName({ name, before, after }: NameMatch, { nextText }: LineContext): boolean {
+  const isAboveContact =
+    BARE_ADDRESS.test(nextText.split(' ')[0] ?? '') || /^(?:〒|TEL)/.test(nextText);
+  return before === '' && after === '' && isAboveContact && !hasBuildingWord(name);
+}
+
 function scoreUnlabelledName(match: NameMatch, context: LineContext, pageText: string): number {
   const { name, before, after } = match;
   const wordingScore = scoreWording(match);
   if (wordingScore === 0) return 0;
   if (RESIDENTS.test(after)) return wordingScore + SCORES.ownersAssociation;
-  if (isPartyAddress(match, context, pageText)) return 0;
+  if (isPartyAddress(match, context, pageText) || isTradeName(match, context)) return 0;
 
   // After 場所, a bare loanword is more often a part of a building or a shop than a name.
   const isVaguePlace =

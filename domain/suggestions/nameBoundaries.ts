@@ -38,10 +38,10 @@ const NAME_END = new RegExp(`${COUNTED_NUMBER}|${WING}|${LONG_NUMBER}|${TERMINAT
 
 const HIRAGANA_NAME_WORD = buildAlternation(HIRAGANA_NAME_WORDS);
 /** の and が join the parts of a place name: 桜の杜, 自由が丘. */
-const PLACE_PARTICLE = `(?<=${KANJI}|り)(?:が(?=[丘岡崎谷浜原])|の(?=[杜森丘里郷内宮台水]))`;
+const PLACE_PARTICLE = `(?<=${KANJI}|り)(?:が(?=[丘岡崎谷浜原])|の(?=[杜森丘里郷内宮台水葉池浜山花木原島川沢]))`;
 const NAME_CHARACTER = `(?:${KATAKANA}|${KANJI}|[A-Za-z0-9&'・]|${HIRAGANA_NAME_WORD}|${PLACE_PARTICLE})`;
 /** Hiragana also belongs to a name when a whole field is hiragana plus a building word. */
-const HIRAGANA_PREFIX = `(?<![^ :「(])[ぁ-ん]{2,5}(?<![のはをにでとが])(?=${BUILDING_WORD}|${BUILDING_SUFFIX})`;
+const HIRAGANA_PREFIX = `(?<![^ :「(、。])[ぁ-ん]{2,5}(?<![のはをにでとが])(?=${BUILDING_WORD}|${BUILDING_SUFFIX})`;
 const HIRAGANA_SUFFIX = `(?<=${BUILDING_WORD})(?![のはをにでとがへもや]|から|より|まで)[ぁ-ん]{2,5}(?![^ \\d(」)])`;
 const NAME_RUN = new RegExp(
   `(?:${HIRAGANA_PREFIX})?(?:${NAME_CHARACTER}|(?<=[A-Za-z]) (?=[A-Z][A-Za-z])|${HIRAGANA_SUFFIX})+`,

@@ -31,7 +31,7 @@ export const HIRAGANA_NAME_WORDS = splitWords(`
   あけぼの しらかば すずらん こすもす たんぽぽ あじさい やよい むつみ みずほ のぞみ ひばり つつじ なぎさ
   はるか ふじ ふたば ことぶき さかえ ときわ やまと みなみ ひがし みなと あかね あすか いちょう くすのき
   なでしこ はなみずき やまぶき しおさい ゆりのき つくし こまち まつば さいたま つくば いわき たまプラーザ
-  あざみ ひので みゆき めぐみ かすみ すずかけ
+  あざみ ひので みゆき めぐみ かすみ すずかけ あかつき いこい うめ かもめ こぶし さざんか やすらぎ
 `);
 
 /** Labels whose value is the property that the document is about. */
@@ -44,7 +44,7 @@ export const PROPERTY_LABELS = splitWords(`
 /** Labels whose value may be the property, an address or a description of work. */
 export const LOCATION_LABELS = splitWords(`
   物件 対象物件 目的物件 賃貸物件 契約物件 管理物件 入居物件 申込物件 本物件 物件の表示 建物の表示 建物
-  対象建物 名称 現場 現場名 件名 工事名 工事名称 工事件名 業務名 工事場所 施工場所 作業場所 設置場所
+  対象建物 名称 現場 現場名 件名 工事名 工事名称 工事件名 業務名 計画名称 事業名称 工事場所 施工場所 作業場所 設置場所
   点検場所 検査場所 実施場所 使用場所 ご使用場所 納入場所 納入先 納品場所 納品先 採水場所 場所 所在地 所在
   物件所在地 物件住所 保険の対象 保険の目的 対象 但し 但 訪問先 届け先 お届け先 Re Subject Location Premises Property Site
 `);
@@ -53,7 +53,7 @@ export const LOCATION_LABELS = splitWords(`
 export const PARTY_ADDRESS_LABELS = splitWords(`
   住所 ご住所 現住所 新住所 旧住所 前住所 転居先 移転先 引越先 引越し先 連絡先 勤務先 送付先 返送先 郵送先
   本店 本社 支店 営業所 事務所 事業所 本籍 取扱店 問い合わせ お問い合わせ お問合せ 問合せ 会場 開催場所
-  振込先 口座名義 名義
+  振込先 口座名義
 `);
 
 export const COMPANY_FORMS = splitWords(`

@@ -1,9 +1,79 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { NoLocations } from '@/components/locations/NoLocations';
+import { ScopeSheet } from '@/components/stocktake/ScopeSheet';
+import { StocktakeRow } from '@/components/stocktake/StocktakeRow';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
+import { useStartStocktake } from '@/hooks/stocktake/useStartStocktake';
+import { useFieldValues } from '@/hooks/useFieldValues';
+import { usePagedRegisterQuery } from '@/hooks/usePagedRegisterQuery';
+import { listStocktakes } from '@/services/stocktake/stocktakeQueries';
 
 import type { ScreenProps } from '../navigation/routes';
 
 export function StocktakesScreen({ navigation }: ScreenProps<'Stocktakes'>): ReactNode {
-  return <Screen title="Stocktakes" onBack={navigation.goBack} />;
+  const { t } = useTranslation();
+  const { query, loadMore } = usePagedRegisterQuery(['stocktakes'], listStocktakes);
+  const sitesQuery = useFieldValues('site');
+  const sites = sitesQuery.data;
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  function openStocktake(stocktakeId: string): void {
+    setIsChoosing(false);
+    navigation.navigate('Stocktake', { stocktakeId });
+  }
+  const start = useStartStocktake(openStocktake);
+
+  function renderContent(): ReactNode {
+    if (!query.data) return <QueryFallback query={query} />;
+    if (!sites) return <QueryFallback query={sitesQuery} />;
+    if (query.data.length > 0) {
+      return (
+        <CardList
+          data={query.data}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <StocktakeRow stocktake={item} onPress={() => openStocktake(item.id)} />
+          )}
+          onEndReached={loadMore}
+        />
+      );
+    }
+    return sites.length === 0 ? (
+      <NoLocations onCapture={() => navigation.navigate('CaptureTab')} />
+    ) : (
+      <EmptyState
+        icon="clipboard-outline"
+        title={t('stocktake.emptyTitle')}
+        message={t('stocktake.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('stocktake.title')}
+      onBack={navigation.goBack}
+      footer={
+        Boolean(sites?.length) && (
+          <Button
+            isLarge
+            icon="scan-outline"
+            label={t('stocktake.start')}
+            onPress={() => setIsChoosing(true)}
+          />
+        )
+      }
+    >
+      {renderContent()}
+      {isChoosing && sites && (
+        <ScopeSheet sites={sites} onSelect={start.run} onClose={() => setIsChoosing(false)} />
+      )}
+    </Screen>
+  );
 }

@@ -1,9 +1,8 @@
 import type { Container } from '@/domain/containers/container';
-import { sortNaturally } from '@/domain/containers/location';
 
 import { isInScope, type LocationScope, type Stocktake, type StocktakeItem } from './stocktake';
 
-export type RecordFields = Pick<
+type RecordFields = Pick<
   Container,
   'id' | 'labelNo' | 'title' | 'site' | 'shelf' | 'position' | 'lastSeenAt'
 >;
@@ -12,6 +11,8 @@ export type RecordFields = Pick<
 export type CheckStamp = Pick<StocktakeItem, 'checkedAt' | 'scanIndex'>;
 
 type CopiedFields = Omit<RecordFields, 'id'> & { containerId: string };
+
+type RecordOutcome = 'matched' | 'location_mismatch' | 'deleted';
 
 const UNCHECKED_FIELDS = { outcome: null, checkedAt: null, scanIndex: null } as const;
 
@@ -28,23 +29,13 @@ function copyRecordFields(container: RecordFields): CopiedFields {
   return { containerId: id, labelNo, title, site, shelf, position, lastSeenAt };
 }
 
-function classifyContainer(
-  container: Container,
-  scope: LocationScope,
-): 'matched' | 'location_mismatch' | 'deleted' {
+function classifyContainer(container: Container, scope: LocationScope): RecordOutcome {
   if (container.deleted) return 'deleted';
   return isInScope(container, scope) ? 'matched' : 'location_mismatch';
 }
 
-/** In the order in which a clerk passes them: by shelf, position and number. */
-export function sortByShelfOrder<Row extends Omit<RecordFields, 'lastSeenAt'>>(
-  containers: readonly Row[],
-): Row[] {
-  return sortNaturally(containers, (row) => [row.shelf, row.position, row.labelNo].join('\n'));
-}
-
-export function createExpectedItems(containers: readonly RecordFields[]): StocktakeItem[] {
-  return sortByShelfOrder(containers).map((container, expectedIndex) => ({
+export function createExpectedItems(sortedContainers: readonly RecordFields[]): StocktakeItem[] {
+  return sortedContainers.map((container, expectedIndex) => ({
     ...copyRecordFields(container),
     ...UNCHECKED_FIELDS,
     status: 'missing',
@@ -77,7 +68,7 @@ export function createCheckedItem(
   scope: LocationScope,
   stamp: CheckStamp,
   storedItem?: StocktakeItem,
-): StocktakeItem {
+): StocktakeItem & { outcome: RecordOutcome } {
   const outcome = classifyContainer(container, scope);
   return {
     ...copyRecordFields(container),

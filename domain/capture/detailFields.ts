@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { type ContainerValues, UNDECIDED_TITLE } from '@/domain/containers/container';
+import {
+  type ContainerValues,
+  SUGGESTED_FIELDS,
+  type SuggestedField,
+  UNDECIDED_TITLE,
+} from '@/domain/containers/container';
 import { isCalendarDate } from '@/domain/dates/calendarDate';
 import type { DateSpan } from '@/domain/dates/dateParts';
 import { parseDateSpan } from '@/domain/dates/parseDateSpan';
@@ -42,6 +47,13 @@ export function formatDetailTexts(values: DetailValues): DetailTexts {
   };
 }
 
+/** The fields for which `values` has a text or a date. */
+export function listFilledFields(values: Partial<DetailValues>): SuggestedField[] {
+  return SUGGESTED_FIELDS.filter((field) =>
+    field === 'dateSpan' ? values.yearFrom || values.yearTo : values[field],
+  );
+}
+
 function parseDateText(text: string): DateSpan | null {
   if (isCalendarDate(text)) return { startDate: text, endDate: text };
   return isWithinLength(text, MAX_TEXT_LENGTH) ? parseDateSpan(text) : null;
@@ -79,4 +91,13 @@ export function parseDetailEdits(edits: DetailEdits): ParsedDetails {
 
 export function hasDetailErrors({ errors }: ParsedDetails): boolean {
   return Object.keys(errors).length > 0;
+}
+
+/** `2018-04-01 – 2023-03-31`, one date when both ends are the same, or `''` when there is none. */
+export function formatDateSpan(
+  { yearFrom, yearTo }: Pick<DetailValues, 'yearFrom' | 'yearTo'>,
+  formatDate: (date: string) => string = (date) => date,
+): string {
+  const [fromText, toText] = [yearFrom, yearTo].map((date) => (date ? formatDate(date) : ''));
+  return fromText === toText ? (fromText ?? '') : `${fromText} – ${toText}`.trim();
 }

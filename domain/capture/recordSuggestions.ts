@@ -6,6 +6,7 @@ import {
 import { changeContainer } from '@/domain/containers/containerChanges';
 import { type InventoryLine, isManualLine } from '@/domain/containers/inventoryLine';
 import { isSameInventoryLine } from '@/domain/suggestions/isSameInventoryLine';
+import type { FieldVersion } from '@/domain/sync/fieldVersions';
 import { MAX_LINE_COUNT } from '@/domain/validation/limits';
 
 import { DETAIL_TEXT_FIELDS, type DetailValues, formatDetailTexts } from './detailFields';
@@ -26,6 +27,10 @@ export interface LinePlan {
   newTexts: string[];
   /** Suggested lines whose document a new photo shows more fully. */
   refinements: { line: InventoryLine; text: string }[];
+}
+
+export function isSuggestedAfter({ manual, updatedAt }: FieldVersion, timestamp: string): boolean {
+  return !manual && updatedAt > timestamp;
 }
 
 /** The values that fill the record's empty fields and widen its span. Manual fields are absent. */

@@ -1,4 +1,32 @@
 import type { record as english } from '../en/record';
 import type { JapaneseMessages } from '../messageTypes';
 
-export const record: JapaneseMessages<typeof english> = {};
+export const record: JapaneseMessages<typeof english> = {
+  title: '登録内容',
+  notFound: 'この箱は端末の台帳にありません。',
+  notSet: '未入力',
+  addPhotos: '写真を追加',
+  noPhotos: 'この端末に写真はありません',
+  lastSeen: '最終確認日',
+  neverSeen: '未確認',
+  markSeen: '棚卸：現物を確認',
+  markedSeen: '現物確認を記録しました',
+  moreActions: 'その他の操作',
+  editField: '{{field}}を編集',
+  editLabelNo: '管理番号を変更',
+  labelNoHint: '箱のラベルも貼り替えてください。',
+  reprint: 'ラベルを再印刷',
+  timestamps: '登録 {{createdAt}}・更新 {{updatedAt}}',
+  undecidedNotice: '保留：{{reason}}',
+  confirmedChoice: '確定',
+  confirm: '確定する',
+  confirmTitle: '内容を確定',
+  confirmLines: '写真から追加する収納内容',
+  confirmed: '{{labelNo}} を確定しました',
+  delete: 'この箱を削除',
+  deleteTitle: '{{labelNo}} を削除しますか？',
+  deleteMessage: '設定の「最近削除した箱」から復元できます。',
+  deleted: '{{labelNo}} を削除しました',
+  deletedNotice: 'この箱は削除されています。',
+  restore: '復元する',
+};

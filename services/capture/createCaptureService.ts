@@ -25,7 +25,7 @@ export interface OpenedDraft {
   isRestored: boolean;
 }
 
-/** No failure of `private.db` makes any of these reject, except `discardDraft`. */
+/** No failure of `private.db` makes any of these reject. */
 export interface CaptureService {
   /** Completes the saves that a kill interrupted. */
   start(): Promise<void>;
@@ -123,9 +123,13 @@ export function createCaptureService(
       return container;
     },
     discardDraft: async ({ containerId }) => {
-      await deleteDraft(privateDatabase, containerId);
       closedContainerIds.add(containerId);
-      await photoLibrary.removeContainerPhotos(containerId);
+      try {
+        await deleteDraft(privateDatabase, containerId);
+        await photoLibrary.removeContainerPhotos(containerId);
+      } catch {
+        // The user must be able to leave. The next start offers the draft or deletes its photos.
+      }
     },
   };
 }

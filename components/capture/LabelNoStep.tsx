@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TYPOGRAPHY } from '@/constants/typography';
+import { parseLabelNo } from '@/domain/labels/parseLabelNo';
+import type { DraftEditor } from '@/hooks/capture/useCaptureDraft';
+import type { LabelNoRefusal } from '@/hooks/capture/useDraftSubmission';
+
+import { LabelScanOverlay } from '../camera/LabelScanOverlay';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { ScreenScroll } from '../ui/Screen';
+import { TextField } from '../ui/TextField';
+
+interface LabelNoStepProps {
+  editor: DraftEditor;
+  refusal: LabelNoRefusal | null;
+  onSubmit: () => void;
+  onOpenRecord: (containerId: string) => void;
+}
+
+export function LabelNoStep({
+  editor,
+  refusal,
+  onSubmit,
+  onOpenRecord,
+}: LabelNoStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { draft, labelNoText, unusedPrintedLabelNo } = editor;
+  const [isScanning, setIsScanning] = useState(false);
+  const setLabelNoText = (text: string): void => editor.updateDraft({ labelNoText: text });
+  const labelNo = parseLabelNo(labelNoText);
+  const typedHint = labelNo && labelNo !== labelNoText ? labelNo : undefined;
+  const isPrefilled = draft.labelNoText === null && labelNo !== null;
+  const ownerId = refusal?.ownerId;
+
+  return (
+    <ScreenScroll>
+      <AppText variant="section">{t('capture.labelNo.prompt')}</AppText>
+      <TextField
+        selectTextOnFocus
+        label={t('common.fields.labelNo')}
+        value={labelNoText}
+        hint={isPrefilled ? t('capture.labelNo.prefilledHint') : typedHint}
+        error={refusal?.message}
+        inputMode="numeric"
+        style={styles.input}
+        onChangeText={setLabelNoText}
+        onSubmitEditing={() => onSubmit()}
+      />
+      {ownerId && (
+        <Button
+          variant="text"
+          icon="cube-outline"
+          label={t('capture.labelNo.openOwner')}
+          onPress={() => onOpenRecord(ownerId)}
+        />
+      )}
+      {unusedPrintedLabelNo && unusedPrintedLabelNo !== labelNo && (
+        <ChipRow isWrapping>
+          <Chip
+            isActive
+            icon="pricetag"
+            label={t('capture.labelNo.usePrinted', { labelNo: unusedPrintedLabelNo })}
+            onPress={() => setLabelNoText(unusedPrintedLabelNo)}
+          />
+        </ChipRow>
+      )}
+      <Button
+        isLarge
+        variant="outline"
+        icon="scan-outline"
+        label={t('capture.labelNo.scan')}
+        onPress={() => setIsScanning(true)}
+      />
+      {isScanning && (
+        <LabelScanOverlay onLabelScanned={setLabelNoText} onClose={() => setIsScanning(false)} />
+      )}
+    </ScreenScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 76,
+    fontFamily: TYPOGRAPHY.largeNumber.fontFamily,
+    fontSize: 36,
+    textAlign: 'center',
+  },
+});

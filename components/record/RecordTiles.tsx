@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import {
+  DETAIL_TEXT_FIELDS,
+  type DetailTextField,
+  formatDateSpan,
+} from '@/domain/capture/detailFields';
+import type { PhotoSuggestions } from '@/domain/capture/photoSuggestions';
+import { isSuggestedAfter } from '@/domain/capture/recordSuggestions';
+import type { Container, SuggestedField } from '@/domain/containers/container';
+import { useEraDate } from '@/hooks/capture/useEraDate';
+import { useTimestampFormat } from '@/hooks/useTimestampFormat';
+import { formatTitle } from '@/locales/formatMessages';
+
+import { CandidateChips } from '../capture/CandidateChips';
+import { Card } from '../ui/Card';
+import type { IconName } from '../ui/Icon';
+import { MenuGroup } from '../ui/MenuGroup';
+import { LocationTile } from './LocationTile';
+import { ValueTile } from './ValueTile';
+
+export type RecordField = SuggestedField | 'location' | 'status';
+
+const FIELD_ICONS: Record<SuggestedField, IconName> = {
+  title: 'text-outline',
+  docType: 'document-text-outline',
+  propertyName: 'business-outline',
+  dateSpan: 'calendar-outline',
+};
+
+interface RecordTilesProps {
+  container: Container;
+  candidates: PhotoSuggestions['candidates'];
+  /** Fields suggested after this time are highlighted. */
+  openedAt: string;
+  onEdit: (field: RecordField) => void;
+  onSelectCandidate: (field: DetailTextField, value: string) => void;
+}
+
+export function RecordTiles(props: RecordTilesProps): ReactNode {
+  const { container, candidates, openedAt, onEdit, onSelectCandidate } = props;
+  const { t } = useTranslation();
+  const { formatDate } = useTimestampFormat();
+  const formatEraDate = useEraDate();
+  const isUndecided = container.status === 'undecided';
+
+  const getEditHandler = (field: RecordField): (() => void) | undefined =>
+    container.deleted ? undefined : () => onEdit(field);
+
+  function renderTile(field: SuggestedField, value: string, detail?: string): ReactNode {
+    const version = container.fieldVersions[field];
+    return (
+      <ValueTile
+        icon={FIELD_ICONS[field]}
+        label={t(`common.fields.${field}`)}
+        value={value}
+        detail={detail}
+        isManual={version.manual && value !== ''}
+        isHighlighted={isSuggestedAfter(version, openedAt) && value !== ''}
+        onPress={getEditHandler(field)}
+      />
+    );
+  }
+
+  function renderTextTile(field: DetailTextField): ReactNode {
+    const value = container[field];
+    const offersCandidates =
+      !container.deleted && !isUndecided && !container.fieldVersions[field].manual;
+    return (
+      <View key={field}>
+        {renderTile(field, field === 'title' && value ? formatTitle(value, t) : value)}
+        {offersCandidates && (
+          <View style={styles.chips}>
+            <CandidateChips
+              field={field}
+              candidates={candidates[field]}
+              currentText={value}
+              onSelect={(candidate) => onSelectCandidate(field, candidate)}
+            />
+          </View>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.tiles}>
+      <LocationTile location={container} onPress={getEditHandler('location')} />
+      <MenuGroup>
+        {DETAIL_TEXT_FIELDS.map(renderTextTile)}
+        {renderTile(
+          'dateSpan',
+          formatDateSpan(container),
+          formatDateSpan(container, formatEraDate),
+        )}
+      </MenuGroup>
+      <View style={styles.row}>
+        <Card style={styles.halfTile}>
+          <ValueTile
+            icon={isUndecided ? 'flag-outline' : 'checkmark-circle-outline'}
+            tone={isUndecided ? 'warning' : 'success'}
+            label={t('common.fields.status')}
+            value={t(`common.statuses.${container.status}`)}
+            onPress={getEditHandler('status')}
+          />
+        </Card>
+        <Card style={styles.halfTile}>
+          <ValueTile
+            icon="eye-outline"
+            label={t('record.lastSeen')}
+            value={container.lastSeenAt ? formatDate(container.lastSeenAt) : ''}
+            placeholder={t('record.neverSeen')}
+          />
+        </Card>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: SPACING.sm },
+  chips: { paddingHorizontal: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  halfTile: { flexGrow: 1, flexBasis: 'auto', minWidth: 130, overflow: 'hidden' },
+});

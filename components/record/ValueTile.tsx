@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { Tone } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
+import { createThemedStyles, useColors } from '@/contexts/ThemeContext';
+
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Icon, type IconName } from '../ui/Icon';
+
+interface ValueTileProps {
+  icon: IconName;
+  label: string;
+  value: string;
+  /** Replaces an empty `value`. */
+  placeholder?: string;
+  detail?: string;
+  tone?: Tone;
+  isManual?: boolean;
+  isHighlighted?: boolean;
+  onPress?: () => void;
+}
+
+/** One field of a record. Put it in a `Card` or a `MenuGroup`. */
+export function ValueTile(props: ValueTileProps): ReactNode {
+  const { icon, label, value, detail, tone, isManual, isHighlighted, onPress } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const valueText = value || (props.placeholder ?? t('record.notSet'));
+  const captionTone = isHighlighted ? 'primary' : 'muted';
+
+  return (
+    <Pressable
+      role={onPress && 'button'}
+      aria-label={`${label}: ${valueText}`}
+      disabled={!onPress}
+      onPress={() => onPress?.()}
+      style={({ pressed }) => [
+        styles.tile,
+        isHighlighted && styles.highlighted,
+        pressed && styles.pressed,
+      ]}
+    >
+      <Icon name={icon} color={tone && colors[tone].text} />
+      <View style={styles.lines}>
+        <AppText variant="caption" tone={captionTone}>
+          {label}
+        </AppText>
+        <AppText variant={value ? 'rowTitle' : 'body'} tone={value ? tone : 'muted'}>
+          {valueText}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" tone={captionTone}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {isManual && <Badge label={t('common.manual')} />}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.row,
+    paddingHorizontal: SPACING.row,
+    paddingVertical: SPACING.sm,
+  },
+  highlighted: { backgroundColor: colors.primary.tint },
+  pressed: { backgroundColor: colors.pressed },
+  lines: { flex: 1 },
+}));

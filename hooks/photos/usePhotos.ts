@@ -1,0 +1,49 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { PHOTO_QUERY_KEY } from '@/contexts/PhotoContext';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { collectSuggestions, type PhotoSuggestions } from '@/domain/capture/photoSuggestions';
+import { listPhotos, type Photo } from '@/services/photos/photoQueries';
+
+import { useFieldValues } from '../useFieldValues';
+
+export interface ReadPhotoSuggestions extends PhotoSuggestions {
+  /** The photos that the suggestions come from. */
+  readPhotoIds: string[];
+}
+
+function usePhotoQuery<Data>(
+  containerId: string,
+  select: (photos: Photo[]) => Data,
+): UseQueryResult<Data> {
+  const { privateDatabase } = useRuntime();
+  return useQuery({
+    queryKey: [PHOTO_QUERY_KEY, containerId],
+    queryFn: () => listPhotos(privateDatabase, containerId),
+    select,
+  });
+}
+
+function selectReadPhotos(photos: Photo[]): Photo[] {
+  return photos.filter(({ readState }) => readState === 'read');
+}
+
+export function usePhotos(containerId: string): UseQueryResult<Photo[]> {
+  return usePhotoQuery(containerId, (photos) => photos);
+}
+
+export function usePhotoSuggestions(containerId: string): ReadPhotoSuggestions {
+  const readPhotos = usePhotoQuery(containerId, selectReadPhotos).data;
+  const knownProperties = useFieldValues('propertyName').data;
+
+  return useMemo(() => {
+    const photos = readPhotos ?? [];
+    const pageTexts = photos.map(({ ocrText }) => ocrText);
+    const knownNames = knownProperties?.map(({ value }) => value);
+    return {
+      ...collectSuggestions(pageTexts, knownNames),
+      readPhotoIds: photos.map(({ id }) => id),
+    };
+  }, [readPhotos, knownProperties]);
+}

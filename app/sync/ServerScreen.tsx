@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ServerFields } from '@/components/sync/ServerFields';
+import { SyncOverview } from '@/components/sync/SyncOverview';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -25,7 +26,7 @@ function CheckResultNotice({ result }: { result: CheckResult }): ReactNode {
 
 export function ServerScreen({ navigation }: ScreenProps<'Server'>): ReactNode {
   const { t } = useTranslation();
-  const { serverUrl } = useSyncStatus();
+  const { serverUrl, failure } = useSyncStatus();
   const confirmDiscard = useDiscardConfirmation();
   const [isFinished, setIsFinished] = useState(false);
   const form = useServerForm(serverUrl, () => setIsFinished(true));
@@ -39,21 +40,28 @@ export function ServerScreen({ navigation }: ScreenProps<'Server'>): ReactNode {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
 
+  // Saving an unchanged form retries a key that the administrator has put right on the server.
+  const hasAction = serverUrl === null || form.isDirty || failure === 'keyRefused';
+
   return (
     <Screen
       title={t('sync.title')}
       onBack={navigation.goBack}
       footer={
-        <>
-          {form.checkResult && <CheckResultNotice result={form.checkResult} />}
-          <Button
-            isLarge
-            label={t(serverUrl ? 'common.save' : 'sync.form.connect')}
-            isLoading={form.connect.isRunning}
-            isDisabled={form.testConnection.isRunning}
-            onPress={form.connect.run}
-          />
-        </>
+        (hasAction || form.checkResult) && (
+          <>
+            {form.checkResult && <CheckResultNotice result={form.checkResult} />}
+            {hasAction && (
+              <Button
+                isLarge
+                label={t(serverUrl ? 'common.save' : 'sync.form.connect')}
+                isLoading={form.connect.isRunning}
+                isDisabled={form.testConnection.isRunning}
+                onPress={form.connect.run}
+              />
+            )}
+          </>
+        )
       }
     >
       <ScreenScroll>
@@ -65,6 +73,10 @@ export function ServerScreen({ navigation }: ScreenProps<'Server'>): ReactNode {
             </AppText>
           </ListRow>
         )}
+        <SyncOverview
+          onEnterKey={form.focusAccessKey}
+          onOpenFailedChanges={() => navigation.navigate('FailedChanges')}
+        />
         <ServerFields form={form} />
         <Button
           variant="outline"

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { MenuGroup } from '@/components/ui/MenuGroup';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Section } from '@/components/ui/Section';
-import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useHasServer } from '@/hooks/sync/useHasServer';
 
-import { SyncStatusCard } from './SyncStatusCard';
+import { SyncOverview } from './SyncOverview';
 
 interface ServerSectionProps {
   onOpenServer: () => void;
@@ -18,25 +18,16 @@ export function ServerSection({
   onOpenFailedChanges,
 }: ServerSectionProps): ReactNode {
   const { t } = useTranslation();
-  const { serverUrl, failedCount } = useSyncStatus();
+  const hasServer = useHasServer();
 
   return (
     <Section title={t('sync.title')}>
-      {serverUrl && <SyncStatusCard serverUrl={serverUrl} onEnterKey={onOpenServer} />}
+      <SyncOverview onEnterKey={onOpenServer} onOpenFailedChanges={onOpenFailedChanges} />
       <MenuGroup>
-        {failedCount > 0 && (
-          <MenuRow
-            icon="warning-outline"
-            tone="warning"
-            title={t('sync.failed.title')}
-            value={failedCount.toLocaleString('en-US')}
-            onPress={onOpenFailedChanges}
-          />
-        )}
         <MenuRow
           icon="server-outline"
-          title={t(serverUrl ? 'sync.serverSettings' : 'sync.notConnected')}
-          subtitle={serverUrl ? undefined : t('sync.notConnectedHint')}
+          title={t(hasServer ? 'sync.serverSettings' : 'sync.notConnected')}
+          subtitle={hasServer ? undefined : t('sync.notConnectedHint')}
           onPress={onOpenServer}
         />
       </MenuGroup>

@@ -1,0 +1,263 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createApp } from '@/app/createApp';
+import { HOUR_MS, SECOND_MS } from '@/domain/time/durations';
+import { openRegister } from '@/services/register/openRegister';
+import type { Register } from '@/services/register/registerTypes';
+import { buildContainerChange } from '@/test/contract/protocolClient';
+import { createTestServices } from '@/test/support/createTestServices';
+import { FakeSyncServer } from '@/test/support/fakeSyncServer';
+import { advanceTime, renderApp, type RenderedApp } from '@/test/support/renderApp';
+import { storeConnection } from '@/test/support/syncDevice';
+import { addContainer } from '@/test/support/testRegister';
+
+let server: FakeSyncServer;
+let app: RenderedApp;
+
+async function press(name: string | RegExp) {
+  await app.user.press(await screen.findByRole('button', { name }));
+}
+
+async function startApp({
+  isConnected = true,
+  seed = async (_register: Register): Promise<unknown> => undefined,
+} = {}) {
+  const services = createTestServices();
+  services.networkStatus.setHandler(server.fetch);
+  app = await renderApp({
+    services,
+    seed: async (register) => {
+      if (isConnected) await storeConnection(services, register, server);
+      await seed(register);
+    },
+  });
+}
+
+async function fillServerForm(serverUrl = server.url, accessKey = server.accessKey) {
+  await press('Settings');
+  await press(/Connect to a server/);
+  await app.user.paste(await screen.findByLabelText('Server URL'), serverUrl);
+  await app.user.paste(screen.getByLabelText('Access key'), accessKey);
+}
+
+async function expectText(text: string | RegExp) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+function expectServerContainerCount(expectedCount: number) {
+  return waitFor(() => expect(server.getEntities().container).toHaveLength(expectedCount));
+}
+
+beforeEach(() => {
+  server = new FakeSyncServer();
+});
+
+describe('without a server', () => {
+  beforeEach(() => startApp({ isConnected: false, seed: (register) => addContainer(register) }));
+
+  it('shows no indicator', () => {
+    expect(screen.queryByRole('button', { name: /^Sync:/ })).toBeNull();
+  });
+
+  it('makes no request on any trigger', async () => {
+    await app.setConnected(false);
+    await app.setConnected(true);
+    await app.setAppState('background');
+    await app.triggerBackgroundTask();
+    await app.setAppState('active');
+    await advanceTime(HOUR_MS);
+
+    expect(app.services.networkStatus.requests).toEqual([]);
+  });
+
+  it('masks the key', async () => {
+    await fillServerForm();
+
+    expect(screen.getByLabelText('Access key')).toHaveProp('secureTextEntry', true);
+  });
+
+  it('tests the connection with one ping', async () => {
+    await fillServerForm();
+
+    await press('Test connection');
+
+    await expectText('The server answered and accepted the key.');
+    expect(server.requests).toMatchObject([{ path: '/ping' }]);
+  });
+
+  it.each([
+    ['unauthorized', 'Access key refused'],
+    ['timeout', /did not answer within 15 seconds/],
+    ['dropBeforeApply', /could not be reached/],
+    ['html', /A web page answered/],
+  ] as const)('explains the fault %s in a connection test', async (fault, expectedMessage) => {
+    server.fault = fault;
+    await fillServerForm();
+
+    await press('Test connection');
+    await advanceTime(15 * SECOND_MS);
+
+    await expectText(expectedMessage);
+  });
+
+  it.each([
+    ['http://sync.example.test', 'key', 'The address must start with https://'],
+    ['https://sync.example.test', '', 'Enter the access key for this server.'],
+  ])('refuses %s with the key %j before any request', async (url, accessKey, expectedMessage) => {
+    await fillServerForm(url, accessKey);
+
+    await press('Connect');
+
+    await expectText(expectedMessage);
+    expect(server.requests).toEqual([]);
+  });
+
+  it('states the number of records, and sends them after the confirmation', async () => {
+    await fillServerForm();
+    await press('Connect');
+    await expectText(/^1 record on this phone will be sent/);
+
+    await press('Send and sync');
+
+    await expectText('Up to date');
+    await expectServerContainerCount(1);
+    expect(screen.queryByLabelText('Server URL')).toBeNull();
+  });
+
+  it('stores nothing when the confirmation is cancelled', async () => {
+    await fillServerForm();
+    await press('Connect');
+
+    await press('Cancel');
+    await advanceTime(HOUR_MS);
+
+    expect(server.requests).toMatchObject([{ path: '/ping' }]);
+    expect(app.services.secureStorage.items.size).toBe(0);
+  });
+
+  it('asks before typed settings are discarded', async () => {
+    await fillServerForm();
+
+    await press('Back');
+
+    await expectText('Discard your changes?');
+  });
+});
+
+describe('with a server', () => {
+  it("shows a colleague's record after a return to the foreground", async () => {
+    await startApp();
+    server.applyChanges([buildContainerChange({ title: '青葉 契約一式' })]);
+
+    await app.setAppState('background');
+    await app.setAppState('active');
+
+    await expectText(/青葉 契約一式/);
+  });
+
+  it('refreshes the open screen after a background run, keeping the typed query', async () => {
+    await startApp({ seed: (register) => addContainer(register) });
+    await app.user.paste(await screen.findByRole('searchbox'), '駐車場');
+    await expectText('No match');
+    server.applyChanges([buildContainerChange({ labelNo: 'D-000077', title: '駐車場契約書' })]);
+
+    await app.triggerBackgroundTask();
+
+    await expectText(/D-000077/);
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('駐車場');
+  });
+
+  it('syncs in the background when no screen has ever rendered', async () => {
+    const services = createTestServices();
+    const register = await openRegister(services);
+    await storeConnection(services, register, server);
+    await addContainer(register);
+    await services.backgroundTask.schedule();
+
+    createApp(services);
+    await services.backgroundTask.trigger();
+
+    expect(server.getEntities().container).toHaveLength(1);
+  });
+
+  it('shows the time of the last sync after "Sync now"', async () => {
+    await startApp();
+    await press('Settings');
+    await advanceTime(HOUR_MS);
+
+    await press('Sync now');
+
+    await expectText(/^2026-06-01 10:00/);
+  });
+
+  it('shows "Access key refused", and continues with a new key', async () => {
+    await startApp();
+    server.accessKey = 'replacement-key';
+    await app.setAppState('active');
+    await press('Settings');
+    await expectText('Access key refused');
+
+    await press('Enter access key');
+    await app.user.paste(await screen.findByLabelText('Access key'), server.accessKey);
+    await press('Save');
+
+    await expectText('Up to date');
+  });
+
+  it('asks again before it refills a restored server', async () => {
+    const emptySnapshot = server.createSnapshot();
+    await startApp({ seed: (register) => addContainer(register) });
+    server.restoreSnapshot(emptySnapshot);
+    server.rotateDatabaseId();
+    await app.setAppState('active');
+    await press('Settings');
+
+    await press('Resume sync');
+    await expectText(/^1 record on this phone will be sent/);
+    await expectServerContainerCount(0);
+    await press('Send and sync');
+
+    await expectServerContainerCount(1);
+  });
+
+  it('keeps the records after disconnecting', async () => {
+    await startApp({ seed: (register) => addContainer(register, { title: '点検記録' }) });
+    await press('Settings');
+    await press(/Server settings/);
+
+    await press('Disconnect');
+    await expectText(/All records stay on this phone/);
+    await app.user.press(screen.getAllByRole('button', { name: 'Disconnect' }).at(-1)!);
+
+    await expectText('Connect to a server');
+    await press('Search');
+    await expectText(/点検記録/);
+  });
+});
+
+describe('a failed change', () => {
+  beforeEach(async () => {
+    await startApp({
+      seed: async (register) => {
+        const { id } = await addContainer(register, { title: '請求書 2019年度' });
+        server.rejectedEntities.set(id, 'invalid_payload');
+      },
+    });
+    await press('Settings');
+    await press(/Failed changes/);
+  });
+
+  it('is listed with its record and its reason', async () => {
+    await expectText('D-000001 請求書 2019年度');
+    await expectText('The server did not accept what this change contains.');
+  });
+
+  it('leaves the list after a successful retry', async () => {
+    server.rejectedEntities.clear();
+
+    await press('Retry all');
+
+    await expectText('No failed changes');
+    await expectServerContainerCount(1);
+  });
+});

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupReminder } from '@/components/backup/BackupReminder';
 import { LabelScanOverlay } from '@/components/camera/LabelScanOverlay';
 import { FilterBar } from '@/components/search/FilterBar';
 import { FirstRunState } from '@/components/search/FirstRunState';
@@ -71,7 +72,9 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
         onOpenLocations={() => navigation.navigate('Locations')}
         onOpenStocktakes={() => navigation.navigate('Stocktakes')}
         onOpenReview={() => navigation.navigate('ReviewTab')}
-      />
+      >
+        <BackupReminder onPress={() => navigation.navigate('Backup')} />
+      </RegisterOverview>
     );
     return (
       <SearchResultList
@@ -91,7 +94,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
       titleVariant="wordmark"
       headerActions={
         <>
-          <SyncIndicator onPress={() => navigation.navigate('SettingsTab')} />
+          <SyncIndicator onPress={() => navigation.navigate('Server')} />
           {selectedIds ? (
             <Button variant="text" label={t('common.cancel')} onPress={selection.endSelection} />
           ) : (

@@ -8,11 +8,15 @@ import { MenuGroup } from '@/components/ui/MenuGroup';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useLastBackupAt } from '@/hooks/backup/useLastBackupAt';
+import { useTimestampFormat } from '@/hooks/useTimestampFormat';
 
 import type { ScreenProps } from '../navigation/routes';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
+  const { formatDate } = useTimestampFormat();
+  const lastBackupAt = useLastBackupAt();
 
   return (
     <Screen title={t('common.tabs.settings')}>
@@ -45,7 +49,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             <MenuRow
               icon="shield-checkmark-outline"
               title={t('settings.backup')}
-              subtitle={t('settings.noBackup')}
+              subtitle={
+                lastBackupAt
+                  ? t('settings.lastBackup', { date: formatDate(lastBackupAt) })
+                  : t('settings.noBackup')
+              }
               onPress={() => navigation.navigate('Backup')}
             />
             <MenuRow

@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BAR_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 
 interface ScreenProps extends PropsWithChildren {
@@ -60,11 +61,7 @@ export function Screen({
 /** Scrolling content with the screen's padding. */
 export function ScreenScroll({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
-      {children}
-    </ScrollView>
-  );
+  return <FormScrollView contentContainerStyle={styles.scrollContent}>{children}</FormScrollView>;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -26,7 +26,7 @@ function CheckResultNotice({ result }: { result: CheckResult }): ReactNode {
 
 export function ServerScreen({ navigation }: ScreenProps<'Server'>): ReactNode {
   const { t } = useTranslation();
-  const { serverUrl, failure } = useSyncStatus();
+  const { serverUrl } = useSyncStatus();
   const confirmDiscard = useDiscardConfirmation();
   const [isFinished, setIsFinished] = useState(false);
   const form = useServerForm(serverUrl, () => setIsFinished(true));
@@ -40,18 +40,17 @@ export function ServerScreen({ navigation }: ScreenProps<'Server'>): ReactNode {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
 
-  // Saving an unchanged form retries a key that the administrator has put right on the server.
-  const hasAction = serverUrl === null || form.isDirty || failure === 'keyRefused';
+  const canSubmit = serverUrl === null || form.isDirty;
 
   return (
     <Screen
       title={t('sync.title')}
       onBack={navigation.goBack}
       footer={
-        (hasAction || form.checkResult) && (
+        (canSubmit || form.checkResult) && (
           <>
             {form.checkResult && <CheckResultNotice result={form.checkResult} />}
-            {hasAction && (
+            {canSubmit && (
               <Button
                 isLarge
                 label={t(serverUrl ? 'common.save' : 'sync.form.connect')}

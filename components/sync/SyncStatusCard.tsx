@@ -53,7 +53,19 @@ function StatusAction({ serverUrl, onEnterKey }: SyncStatusCardProps): ReactNode
   const resumeSync = useResumeSync(serverUrl, onEnterKey);
 
   if (failure === 'keyRefused' || failure === 'keyMissing') {
-    return <Button icon="key-outline" label={t('sync.enterKey')} onPress={onEnterKey} />;
+    return (
+      <>
+        <Button icon="key-outline" label={t('sync.enterKey')} onPress={onEnterKey} />
+        {failure === 'keyRefused' && (
+          <Button
+            variant="text"
+            label={t('common.retry')}
+            isLoading={resumeSync.isRunning}
+            onPress={resumeSync.run}
+          />
+        )}
+      </>
+    );
   }
   if (failure === 'databaseChanged') {
     return (

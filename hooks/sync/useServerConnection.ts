@@ -38,7 +38,7 @@ export function useConnectServer(): (server: CheckedServer) => Promise<boolean> 
   };
 }
 
-/** Connects again with the stored key, after the server's database has changed. */
+/** Connects again with the stored key, after a changed database or a refusal stopped sync. */
 export function useResumeSync(serverUrl: string, onKeyNeeded: () => void): Action<[]> {
   const { t } = useTranslation();
   const { services, register } = useRuntime();

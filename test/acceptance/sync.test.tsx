@@ -1,10 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createApp } from '@/app/createApp';
+import { changeContainer } from '@/domain/containers/containerChanges';
 import { HOUR_MS, SECOND_MS } from '@/domain/time/durations';
 import { openRegister } from '@/services/register/openRegister';
 import type { Register } from '@/services/register/registerTypes';
 import { buildContainerChange } from '@/test/contract/protocolClient';
+import {
+  fillField,
+  openTab,
+  photographPages,
+  startCapture,
+  tap,
+} from '@/test/support/captureSteps';
 import { createTestServices } from '@/test/support/createTestServices';
 import { FakeSyncServer } from '@/test/support/fakeSyncServer';
 import { advanceTime, renderApp, type RenderedApp } from '@/test/support/renderApp';
@@ -13,10 +21,6 @@ import { addContainer } from '@/test/support/testRegister';
 
 let server: FakeSyncServer;
 let app: RenderedApp;
-
-async function press(name: string | RegExp) {
-  await app.user.press(await screen.findByRole('button', { name }));
-}
 
 async function startApp({
   isConnected = true,
@@ -34,10 +38,10 @@ async function startApp({
 }
 
 async function fillServerForm(serverUrl = server.url, accessKey = server.accessKey) {
-  await press('Settings');
-  await press(/Connect to a server/);
-  await app.user.paste(await screen.findByLabelText('Server URL'), serverUrl);
-  await app.user.paste(screen.getByLabelText('Access key'), accessKey);
+  await openTab('Settings');
+  await tap(/Connect to a server/);
+  await fillField('Server URL', serverUrl);
+  await fillField('Access key', accessKey);
 }
 
 async function expectText(text: string | RegExp) {
@@ -79,7 +83,7 @@ describe('without a server', () => {
   it('tests the connection with one ping', async () => {
     await fillServerForm();
 
-    await press('Test connection');
+    await tap('Test connection');
 
     await expectText('The server answered and accepted the key.');
     expect(server.requests).toMatchObject([{ path: '/ping' }]);
@@ -94,7 +98,7 @@ describe('without a server', () => {
     server.fault = fault;
     await fillServerForm();
 
-    await press('Test connection');
+    await tap('Test connection');
     await advanceTime(15 * SECOND_MS);
 
     await expectText(expectedMessage);
@@ -106,7 +110,7 @@ describe('without a server', () => {
   ])('refuses %s with the key %j before any request', async (url, accessKey, expectedMessage) => {
     await fillServerForm(url, accessKey);
 
-    await press('Connect');
+    await tap('Connect');
 
     await expectText(expectedMessage);
     expect(server.requests).toEqual([]);
@@ -114,10 +118,10 @@ describe('without a server', () => {
 
   it('states the number of records, and sends them after the confirmation', async () => {
     await fillServerForm();
-    await press('Connect');
+    await tap('Connect');
     await expectText(/^1 record on this phone will be sent/);
 
-    await press('Send and sync');
+    await tap('Send and sync');
 
     await expectText('Up to date');
     await expectServerContainerCount(1);
@@ -126,9 +130,9 @@ describe('without a server', () => {
 
   it('stores nothing when the confirmation is cancelled', async () => {
     await fillServerForm();
-    await press('Connect');
+    await tap('Connect');
 
-    await press('Cancel');
+    await tap('Cancel');
     await advanceTime(HOUR_MS);
 
     expect(server.requests).toMatchObject([{ path: '/ping' }]);
@@ -138,13 +142,79 @@ describe('without a server', () => {
   it('asks before typed settings are discarded', async () => {
     await fillServerForm();
 
-    await press('Back');
+    await tap('Back');
 
     await expectText('Discard your changes?');
   });
 });
 
 describe('with a server', () => {
+  it('acceptance check 10: 3 records made offline reach the server once', async () => {
+    await startApp();
+    await app.setConnected(false);
+    for (const site of ['第一倉庫', '第二倉庫', '本社書庫']) {
+      await startCapture(site);
+      await tap('Save');
+      await tap('Next container');
+    }
+    await openTab('Settings');
+    await expectText('3 changes');
+    await expectServerContainerCount(0);
+
+    await app.setConnected(true);
+    await expectServerContainerCount(3);
+    await tap('Sync now');
+
+    await expectText('Up to date');
+    await expectServerContainerCount(3);
+  });
+
+  it('sends neither a photo nor its recognised text', async () => {
+    await startApp();
+    await startCapture();
+    await photographPages(app, '請求書\n令和8年5月20日\n振込先の口座番号は 7654321 です。');
+    await tap('Save');
+    await expectServerContainerCount(1);
+
+    const photos = await app.services.databases
+      .getConnection('private')
+      .query<{ id: string; fileName: string; ocrText: string }>('SELECT * FROM photos');
+    const traffic = JSON.stringify(app.services.networkStatus.requests);
+    expect(photos).toMatchObject([{ ocrText: expect.stringContaining('口座番号') }]);
+    for (const secret of ['口座番号', 'ocrText', photos[0].id, photos[0].fileName]) {
+      expect(traffic).not.toContain(secret);
+    }
+  });
+
+  it("keeps a heading that is being typed, and a colleague's move that arrives meanwhile", async () => {
+    await startApp({ seed: (register) => addContainer(register, { title: '契約書' }) });
+    await tap(/D-000001/);
+    await tap(/^Heading: /);
+    await fillField('Heading', '契約書 2019年度');
+    const stamp = { updatedAt: '2026-06-01T01:00:00.000Z', manual: true };
+    const payload = changeContainer(server.getEntities().container[0], { shelf: '棚7' }, stamp);
+    server.applyChanges([{ entityType: 'container', payload }]);
+
+    await app.triggerBackgroundTask();
+    await advanceTime();
+    await tap('Save');
+    await advanceTime(5 * SECOND_MS);
+
+    expect(server.getEntities().container).toMatchObject([
+      { title: '契約書 2019年度', shelf: '棚7' },
+    ]);
+  });
+
+  it('continues with the stored key after a refusal that has passed', async () => {
+    server.failNextRequest('unauthorized');
+    await startApp();
+    await tap('Sync: Stopped');
+
+    await tap('Try again');
+
+    await expectText('Up to date');
+  });
+
   it("shows a colleague's record after a return to the foreground", async () => {
     await startApp();
     server.applyChanges([buildContainerChange({ title: '青葉 契約一式' })]);
@@ -182,10 +252,10 @@ describe('with a server', () => {
 
   it('shows the time of the last sync after "Sync now"', async () => {
     await startApp();
-    await press('Settings');
+    await openTab('Settings');
     await advanceTime(HOUR_MS);
 
-    await press('Sync now');
+    await tap('Sync now');
 
     await expectText(/^2026-06-01 10:00/);
   });
@@ -194,12 +264,12 @@ describe('with a server', () => {
     await startApp();
     server.accessKey = 'replacement-key';
     await app.setAppState('active');
-    await press('Settings');
+    await openTab('Settings');
     await expectText('Access key refused');
 
-    await press('Enter access key');
-    await app.user.paste(await screen.findByLabelText('Access key'), server.accessKey);
-    await press('Save');
+    await tap('Enter access key');
+    await fillField('Access key', server.accessKey);
+    await tap('Save');
 
     await expectText('Up to date');
   });
@@ -210,27 +280,27 @@ describe('with a server', () => {
     server.restoreSnapshot(emptySnapshot);
     server.rotateDatabaseId();
     await app.setAppState('active');
-    await press('Settings');
+    await openTab('Settings');
 
-    await press('Resume sync');
+    await tap('Resume sync');
     await expectText(/^1 record on this phone will be sent/);
     await expectServerContainerCount(0);
-    await press('Send and sync');
+    await tap('Send and sync');
 
     await expectServerContainerCount(1);
   });
 
   it('keeps the records after disconnecting', async () => {
     await startApp({ seed: (register) => addContainer(register, { title: '点検記録' }) });
-    await press('Settings');
-    await press(/Server settings/);
+    await openTab('Settings');
+    await tap(/Server settings/);
 
-    await press('Disconnect');
+    await tap('Disconnect');
     await expectText(/All records stay on this phone/);
     await app.user.press(screen.getAllByRole('button', { name: 'Disconnect' }).at(-1)!);
 
     await expectText('Connect to a server');
-    await press('Search');
+    await openTab('Search');
     await expectText(/点検記録/);
   });
 });
@@ -243,8 +313,8 @@ describe('a failed change', () => {
         server.rejectedEntities.set(id, 'invalid_payload');
       },
     });
-    await press('Settings');
-    await press(/Failed changes/);
+    await openTab('Settings');
+    await tap(/Failed changes/);
   });
 
   it('is listed with its record and its reason', async () => {
@@ -255,7 +325,7 @@ describe('a failed change', () => {
   it('leaves the list after a successful retry', async () => {
     server.rejectedEntities.clear();
 
-    await press('Retry all');
+    await tap('Retry all');
 
     await expectText('No failed changes');
     await expectServerContainerCount(1);

@@ -79,6 +79,7 @@ export const runScenario: Scenario = async ({ page, t, controls, capture, allowC
 
   await controls.simulate({ isOffline: true });
   await controls.loadSampleRecords(2);
+  await page.getByRole('button', { name: t('sync.states.offline') }).waitFor();
   await capture('indicator-offline');
   await openTab(t('common.tabs.settings'));
   await captureSection('offline', t('sync.offlineHint'));

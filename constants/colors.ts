@@ -36,7 +36,7 @@ export const FILL_COLORS = {
 export const CAMERA_COLORS = {
   background: '#0a0a0a',
   surround: 'rgba(0, 0, 0, 0.55)',
-  control: 'rgba(255, 255, 255, 0.16)',
+  control: 'rgba(70, 70, 74, 0.85)',
   text: '#ffffff',
   secondaryText: '#c7c7cc',
   torch: '#ffd60a',

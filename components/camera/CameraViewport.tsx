@@ -81,7 +81,11 @@ export function CameraViewport({
             label={t('common.camera.torch')}
             color={isTorchEnabled ? CAMERA_COLORS.background : CAMERA_COLORS.text}
             onPress={() => setIsTorchEnabled(!isTorchEnabled)}
-            style={[styles.torch, isTorchEnabled && styles.enabledTorch]}
+            style={[
+              styles.torch,
+              guideProps.subject === 'page' && styles.torchInsideFrame,
+              isTorchEnabled && styles.enabledTorch,
+            ]}
           />
           {children}
         </>
@@ -98,5 +102,6 @@ const styles = StyleSheet.create({
     right: SPACING.sm,
     backgroundColor: CAMERA_COLORS.control,
   },
+  torchInsideFrame: { top: SPACING.xl, right: SPACING.xl },
   enabledTorch: { backgroundColor: CAMERA_COLORS.torch },
 });

@@ -10,3 +10,8 @@ export class WorkCancelledError extends Error {
     this.name = 'WorkCancelledError';
   }
 }
+
+/** Maps the progress of one phase onto its range, `start` to `end`, of the whole work. */
+export function scaleProgress(report: ReportProgress, start: number, end: number): ReportProgress {
+  return (fraction) => report(start + fraction * (end - start));
+}

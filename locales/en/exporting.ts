@@ -4,8 +4,8 @@ export const exporting = {
   emptyTitle: 'Nothing to export yet',
   emptyMessage: 'Capture a container or import a ledger first.',
   importLedger: 'Import a ledger',
-  containers: 'Containers',
-  lines: 'Lines of contents',
+  scope_one: '{{count, number}} container, with its contents',
+  scope_other: '{{count, number}} containers, with their contents',
   format: 'Format',
   formats: {
     csv: {

@@ -7,8 +7,7 @@ export const exporting: JapaneseMessages<typeof english> = {
   emptyTitle: '書き出す箱がありません',
   emptyMessage: '先に箱を登録するか、台帳を取り込んでください。',
   importLedger: '台帳を取り込む',
-  containers: '箱',
-  lines: '収納内容の行',
+  scope_other: '全{{count, number}}件の箱と収納内容',
   format: 'ファイル形式',
   formats: {
     csv: {

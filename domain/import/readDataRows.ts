@@ -1,0 +1,62 @@
+import { isDitto, isSummaryRow } from './cellMarks';
+import { isContentTarget } from './columnTargets';
+import type { LedgerRow, LedgerSheet, SheetLayout } from './ledgerTypes';
+import { getCell } from './sheetLayout';
+
+export const LOCATION_FIELDS = ['site', 'shelf', 'position'] as const;
+
+export interface DataRows {
+  rows: LedgerRow[];
+  skippedRowNumbers: number[];
+}
+
+/** A printed ledger repeats its header on each page. */
+function isRepeatedHeader(cells: readonly string[], headerRows: readonly string[][]): boolean {
+  return headerRows.some((headerRow) => {
+    const matchCount = cells.filter((cell, index) => cell && cell === headerRow[index]).length;
+    return matchCount > 0 && matchCount === cells.filter(Boolean).length;
+  });
+}
+
+/** False for the prenumbered rows of a template, which have nothing but a number. */
+function hasContent({ columns }: SheetLayout, cells: readonly string[]): boolean {
+  return columns.some(({ target }, index) => cells[index] && isContentTarget(target));
+}
+
+export function hasLocation(layout: SheetLayout, cells: readonly string[]): boolean {
+  return LOCATION_FIELDS.some((field) => getCell(layout, cells, field) !== '');
+}
+
+/** The rows below the header that describe containers. A ditto mark with no row above remains. */
+export function readDataRows(sheet: LedgerSheet, layout: SheetLayout): DataRows {
+  const { headerRowIndex, columns, isOwnExport } = layout;
+  const headerRows = sheet.rows.slice(Math.max(0, headerRowIndex - 1), headerRowIndex + 1);
+  const dataRows: DataRows = { rows: [], skippedRowNumbers: [] };
+  let cellsAbove: readonly string[] = [];
+
+  for (const [rowIndex, rawCells] of sheet.rows.entries()) {
+    if (rowIndex <= headerRowIndex || rawCells.length === 0) continue;
+    const rowNumber = rowIndex + 1;
+    if (isOwnExport) {
+      dataRows.rows.push({ rowNumber, cells: rawCells });
+      continue;
+    }
+    if (isSummaryRow(rawCells) || isRepeatedHeader(rawCells, headerRows)) {
+      dataRows.skippedRowNumbers.push(rowNumber);
+      continue;
+    }
+
+    const cells = columns.map((_, index) => {
+      const cell = rawCells[index] ?? '';
+      return isDitto(cell) ? (cellsAbove[index] ?? cell) : cell;
+    });
+    // A row without a location continues the one above, so its empty cells hide nothing.
+    cellsAbove = hasLocation(layout, cells)
+      ? cells
+      : cells.map((cell, index) => cell || (cellsAbove[index] ?? ''));
+
+    if (hasContent(layout, cells)) dataRows.rows.push({ rowNumber, cells });
+    else dataRows.skippedRowNumbers.push(rowNumber);
+  }
+  return dataRows;
+}

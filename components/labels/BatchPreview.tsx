@@ -35,6 +35,9 @@ export function BatchPreview({ batch, layout }: BatchPreviewProps): ReactNode {
             </AppText>
           </View>
         )}
+        <AppText variant="caption" style={styles.note}>
+          {t('labels.scaleNote')}
+        </AppText>
       </View>
     </View>
   );
@@ -43,12 +46,12 @@ export function BatchPreview({ batch, layout }: BatchPreviewProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   panel: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
     gap: SPACING.md,
     padding: SPACING.md,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  sheet: { width: '44%', maxWidth: 200 },
-  summary: { flex: 1, maxWidth: 240, gap: SPACING.row },
+  sheet: { width: '44%', maxWidth: 200, alignSelf: 'flex-start' },
+  summary: { flex: 1, maxWidth: 240, gap: SPACING.sm },
+  note: { marginTop: 'auto' },
 }));

@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 
 import { FILL_COLORS, PAPER_COLORS } from '@/constants/colors';
-import { BRAND_FONT_FAMILY } from '@/constants/typography';
 import { createQrCodePath } from '@/domain/labels/createQrCodePath';
 import { LABEL_CONTENT, LABEL_SIZE } from '@/domain/labels/labelGeometry';
 
 const OUTLINE_WIDTH = 0.4;
-/** Narrows the widest number in the brand font to the width that the PDF gives it. */
-const NUMBER_SCALE_X = 0.68;
+/** Condenses the number to the width that it has in the PDF. */
+const NUMBER_SCALE_X = 0.76;
 /** Glyphs are laid out larger and scaled down, because small font sizes are rounded. */
 const GLYPH_MAGNIFICATION = 10;
 
@@ -44,7 +43,8 @@ export const LabelDrawing = memo(function LabelDrawing({
             />
             <Text
               transform={`translate(${number.x} ${number.baselineY}) scale(${NUMBER_SCALE_X} 1) scale(${1 / GLYPH_MAGNIFICATION})`}
-              fontFamily={BRAND_FONT_FAMILY}
+              fontFamily="Helvetica"
+              fontWeight="bold"
               fontSize={number.fontSize * GLYPH_MAGNIFICATION}
               fill={PAPER_COLORS.ink}
             >

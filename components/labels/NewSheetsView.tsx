@@ -35,7 +35,6 @@ export function NewSheetsView({ nextLabelNo, layout, onBack }: NewSheetsViewProp
       onPrint={() => range && printing.print.run(batch, range)}
       onBack={onBack}
     >
-      <BatchPreview batch={batch} layout={layout} />
       <View style={styles.row}>
         <View style={styles.startNumber}>
           <TextField
@@ -59,6 +58,7 @@ export function NewSheetsView({ nextLabelNo, layout, onBack }: NewSheetsViewProp
           />
         </View>
       </View>
+      <BatchPreview batch={batch} layout={layout} />
       <PrintOptions batch={batch} layout={layout} onChangeSkippedCount={form.setSkippedCount} />
     </PrintLabelsFrame>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuGroup } from '@/components/ui/MenuGroup';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { Notice } from '@/components/ui/Notice';
 import type { LabelBatch } from '@/domain/labels/labelBatch';
 import type { SheetLayout } from '@/domain/labels/labelGeometry';
 import { useSheetLayoutUpdate } from '@/hooks/labels/useSheetLayout';
@@ -41,7 +40,6 @@ export function PrintOptions(props: PrintOptionsProps): ReactNode {
           onPress={() => setOpenSheet('layout')}
         />
       </MenuGroup>
-      <Notice message={t('labels.scaleNote')} />
       {openSheet === 'startPosition' && <StartPositionSheet {...props} onClose={closeSheet} />}
       {openSheet === 'layout' && (
         <SheetLayoutSheet layout={layout} onChange={updateLayout} onClose={closeSheet} />

@@ -1,6 +1,12 @@
 import type { Container } from '@/domain/containers/container';
+import type { EntityBatch } from '@/domain/sync/entities';
 
 import type { BackupPage } from './backupFormat';
+
+/** What merging one page writes. */
+export interface PageChanges extends Required<EntityBatch> {
+  addedStocktakeCount: number;
+}
 
 /** What merging a backup does to the register. */
 export interface RestoreSummary {
@@ -38,8 +44,7 @@ export class RestoreTally {
     this.mergedLabelNoById = new Map(this.initialLabelNoById);
   }
 
-  /** `changes` holds what merging `page` writes. */
-  addPage(page: BackupPage, changes: Required<BackupPage>): void {
+  addPage(page: BackupPage, changes: PageChanges): void {
     for (const { id, deleted } of page.container ?? []) {
       if (!deleted) this.liveIdsInBackup.add(id);
     }
@@ -50,7 +55,7 @@ export class RestoreTally {
     }
     for (const { containerId } of changes.inventoryLine) this.changedIds.add(containerId);
     this.changedRangeCount += changes.printedLabelRange.length;
-    this.addedStocktakeCount += changes.stocktake.length;
+    this.addedStocktakeCount += changes.addedStocktakeCount;
   }
 
   getSummary(): RestoreSummary {

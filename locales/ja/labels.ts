@@ -10,7 +10,7 @@ export const labels: JapaneseMessages<typeof english> = {
   startNumber: '開始番号',
   sheets: '枚数',
   scaleNote: '「実際のサイズ（100%）」で印刷してください。',
-  pastLastNumber: '番号は{{maxLabelNo}}までです。開始番号か枚数を減らしてください。',
+  pastLastNumber: '最後の番号（{{maxLabelNo}}）を超えます。',
   batchNote: 'PDFは1回{{maxSheetCount}}枚までです。残りの{{count, number}}片は続けて印刷できます。',
   preparing: 'PDFを作成しています',
   start: {
@@ -39,7 +39,7 @@ export const labels: JapaneseMessages<typeof english> = {
     moveUp: '上へ動かす',
     moveDown: '下へ動かす',
     printTestSheet: 'テスト印刷',
-    testSheetHint: '普通紙に印刷し、ラベル用紙に重ねて確認します。番号は消費しません。',
+    testSheetHint: '普通紙に印刷し、ラベル用紙に重ねて確認します。管理番号は進みません。',
   },
   testSheet: {
     ruler: 'この線の長さは{{length}} mmです。違う場合は100%で印刷し直してください。',

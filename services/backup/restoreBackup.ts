@@ -1,7 +1,6 @@
 import { type BackupPage, openBackup } from '@/domain/backup/backupFormat';
 import { assertWithinLimit } from '@/domain/backup/backupLimits';
-import { type RestoreSummary, RestoreTally } from '@/domain/backup/restoreTally';
-import type { StocktakeWithItems } from '@/domain/stocktake/stocktake';
+import { type PageChanges, type RestoreSummary, RestoreTally } from '@/domain/backup/restoreTally';
 
 import type { PickedFile } from '../appServices';
 import type { SqlExecutor } from '../database/sqlTypes';
@@ -30,13 +29,10 @@ export async function readBackupFile(file: PickedFile): Promise<Uint8Array> {
   return file.readBytes();
 }
 
-async function findPageChanges(
-  executor: SqlExecutor,
-  page: BackupPage,
-): Promise<Required<BackupPage>> {
-  const absentStocktakes: StocktakeWithItems[] = [];
+async function findPageChanges(executor: SqlExecutor, page: BackupPage): Promise<PageChanges> {
+  let addedStocktakeCount = 0;
   for (const stocktake of page.stocktake ?? []) {
-    if (!(await hasStocktake(executor, stocktake.id))) absentStocktakes.push(stocktake);
+    if (!(await hasStocktake(executor, stocktake.id))) addedStocktakeCount += 1;
   }
   return {
     container: await findMergeChanges(executor, 'container', page.container),
@@ -46,32 +42,24 @@ async function findPageChanges(
       'printedLabelRange',
       page.printedLabelRange,
     ),
-    stocktake: absentStocktakes,
+    addedStocktakeCount,
   };
 }
 
-async function mergePage(
-  transaction: RegisterTransaction,
-  page: BackupPage,
-): Promise<Required<BackupPage>> {
-  const { container, inventoryLine, printedLabelRange } = await mergeEntityBatch(
-    transaction,
-    page,
-    'local',
-  );
-  const insertedStocktakes: StocktakeWithItems[] = [];
+async function mergePage(transaction: RegisterTransaction, page: BackupPage): Promise<PageChanges> {
+  const changedBatch = await mergeEntityBatch(transaction, page, 'local');
+  let addedStocktakeCount = 0;
   for (const stocktake of page.stocktake ?? []) {
-    if (await insertStocktakeIfAbsent(transaction, stocktake)) insertedStocktakes.push(stocktake);
+    if (await insertStocktakeIfAbsent(transaction, stocktake)) addedStocktakeCount += 1;
   }
-  return { container, inventoryLine, printedLabelRange, stocktake: insertedStocktakes };
+  return { ...changedBatch, addedStocktakeCount };
 }
 
-/** Reads the whole file. `processPage` resolves to what merging a page writes. */
 async function tallyPages(
   executor: SqlExecutor,
   fileBytes: Uint8Array,
   reportProgress: ReportProgress,
-  processPage: (page: BackupPage) => Promise<Required<BackupPage>>,
+  processPage: (page: BackupPage) => Promise<PageChanges>,
 ): Promise<RestorePreview> {
   const { header, pages } = openBackup(fileBytes);
   const tally = new RestoreTally(

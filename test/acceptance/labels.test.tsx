@@ -1,0 +1,188 @@
+import { screen } from '@testing-library/react-native';
+
+import { getNextLabelNo } from '@/services/labels/nextLabelNo';
+import { recordPrintedRange } from '@/services/labels/printedRangeCommands';
+import { selectEntities } from '@/services/register/entityTables';
+import type { Register } from '@/services/register/registerTypes';
+import { advanceTime, type RenderedApp, renderApp } from '@/test/support/renderApp';
+import { addContainer } from '@/test/support/testRegister';
+
+async function press(app: RenderedApp, name: string | RegExp) {
+  await app.user.press(await screen.findByRole('button', { name }));
+  await advanceTime();
+}
+
+async function navigateToPrintLabels(app: RenderedApp) {
+  await app.user.press(screen.getByLabelText(/^Settings/));
+  await press(app, /^Print labels/);
+  await screen.findByLabelText('Start number');
+}
+
+async function openPrintLabels(seed?: (register: Register) => Promise<unknown>) {
+  const app = await renderApp({ seed });
+  await navigateToPrintLabels(app);
+  return app;
+}
+
+async function enterStartNumber(app: RenderedApp, text: string) {
+  await app.user.paste(screen.getByLabelText('Start number'), text);
+}
+
+function listPrintedLabelNos(app: RenderedApp) {
+  return app.services.printer.printedDocuments.at(-1)?.html.match(/D-\d{6}/g) ?? [];
+}
+
+async function readPrintedRanges(app: RenderedApp) {
+  return selectEntities((await app.openRegister()).database, 'printedLabelRange', '');
+}
+
+it('acceptance check 8: one sheet starting at 123 shares a PDF of D-000123 to D-000187', async () => {
+  const app = await openPrintLabels();
+
+  await enterStartNumber(app, '123');
+  await press(app, 'Print D-000123 to D-000187');
+
+  expect(listPrintedLabelNos(app)).toEqual(
+    Array.from({ length: 65 }, (_, index) => `D-000${123 + index}`),
+  );
+  expect(app.services.sharedFiles).toMatchObject([
+    { fileName: 'labels_D-000123_D-000187.pdf', mimeType: 'application/pdf' },
+  ]);
+});
+
+it('starts at the next unused number', async () => {
+  await openPrintLabels((register) => addContainer(register, { labelNo: 'D-000041' }));
+
+  expect(screen.getByLabelText('Start number')).toHaveDisplayValue('D-000042');
+});
+
+it('records the printed range and moves the next number past it', async () => {
+  const app = await openPrintLabels();
+
+  await press(app, 'Sheets: more');
+  await press(app, 'Print D-000001 to D-000130');
+
+  expect(await readPrintedRanges(app)).toMatchObject([
+    { firstLabelNo: 'D-000001', lastLabelNo: 'D-000130' },
+  ]);
+  expect(await getNextLabelNo(await app.openRegister())).toBe('D-000131');
+});
+
+it('shares the PDF again without using more numbers', async () => {
+  const app = await openPrintLabels();
+  await press(app, /^Print D-/);
+
+  await press(app, 'Share the PDF again');
+
+  expect(app.services.sharedFiles).toHaveLength(2);
+  expect(await readPrintedRanges(app)).toHaveLength(1);
+});
+
+it('prints fewer numbers on a sheet with peeled labels', async () => {
+  const app = await openPrintLabels();
+
+  await press(app, /^Start position/);
+  await press(app, 'Row: more');
+  await press(app, 'Column: more');
+  await press(app, 'Done');
+
+  expect(screen.getByRole('button', { name: 'Print D-000001 to D-000059' })).toBeEnabled();
+});
+
+it('remembers the paper and the offset after a restart', async () => {
+  const app = await openPrintLabels();
+  await press(app, /^Paper and alignment/);
+  await press(app, 'No gaps');
+  await press(app, 'Move left');
+
+  await app.restartApp();
+  await navigateToPrintLabels(app);
+
+  expect(screen.getByText('No gaps · 0.5 mm left')).toBeOnTheScreen();
+});
+
+it.each([
+  ['999936', 'This passes the last number, D-999999.'],
+  ['abc', 'Enter a number such as D-000123 or 123.'],
+])('refuses the start number %s', async (startText, expectedMessage) => {
+  const app = await openPrintLabels();
+
+  await enterStartNumber(app, startText);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Print labels' })).toBeDisabled();
+});
+
+it('asks before printing numbers far past the next one', async () => {
+  const app = await openPrintLabels();
+
+  await enterStartNumber(app, '999935');
+  await press(app, 'Print D-999935 to D-999999');
+
+  expect(screen.getByText('Start at D-999935?')).toBeOnTheScreen();
+});
+
+describe('a range with saved and printed numbers', () => {
+  async function requestUsedRange() {
+    const app = await openPrintLabels(async (register) => {
+      await addContainer(register, { labelNo: 'D-000002' });
+      await register.write((transaction) =>
+        recordPrintedRange(transaction, { firstLabelNo: 'D-000001', lastLabelNo: 'D-000010' }),
+      );
+    });
+    await enterStartNumber(app, '1');
+    await press(app, 'Print D-000001 to D-000065');
+    return app;
+  }
+
+  it('is warned about with both counts', async () => {
+    await requestUsedRange();
+
+    expect(
+      screen.getByText(/^1 number belongs to a record\.\s9 numbers have been printed before/),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Print anyway', 1],
+    ['Cancel', 0],
+  ])('after "%s" gives %i PDF', async (buttonName, expectedFileCount) => {
+    const app = await requestUsedRange();
+
+    await press(app, buttonName);
+
+    expect(app.services.sharedFiles).toHaveLength(expectedFileCount);
+  });
+});
+
+describe('no number is used', () => {
+  it('when storage is full', async () => {
+    const app = await openPrintLabels();
+    app.services.disk.isFull = true;
+
+    await press(app, /^Print D-/);
+
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+    expect(await readPrintedRanges(app)).toEqual([]);
+  });
+
+  it('when sharing is unavailable', async () => {
+    const app = await openPrintLabels();
+    app.services.shareSheet.isSharingAvailable = false;
+
+    await press(app, /^Print D-/);
+
+    expect(screen.getByText(/cannot share files/)).toBeOnTheScreen();
+    expect(await readPrintedRanges(app)).toEqual([]);
+  });
+
+  it('by the test sheet', async () => {
+    const app = await openPrintLabels();
+
+    await press(app, /^Paper and alignment/);
+    await press(app, 'Print a test sheet');
+
+    expect(app.services.sharedFiles).toMatchObject([{ fileName: 'labels_test-sheet.pdf' }]);
+    expect(await readPrintedRanges(app)).toEqual([]);
+  });
+});

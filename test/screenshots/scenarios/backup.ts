@@ -1,0 +1,52 @@
+import { readFile } from 'node:fs/promises';
+
+import { DAY_MS } from '@/domain/time/durations';
+
+import type { Scenario } from '../scenario';
+
+const FIXTURE_PATH = 'test/fixtures/backup/version-1.jsonl.gz';
+
+export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
+  const press = (name: string) => page.getByRole('button', { name }).last().click();
+  const captureText = async (name: string, text: string) => {
+    await page.getByText(text).filter({ visible: true }).first().waitFor();
+    await capture(name);
+  };
+  const openScreen = async () => {
+    await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+    await press(t('settings.backup'));
+  };
+  const chooseFile = async (buttonName: string, buffer: Buffer) => {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(buttonName)]);
+    const name = 'tanafuda-backup-2026-05-25.jsonl.gz';
+    await chooser.setFiles({ name, mimeType: 'application/gzip', buffer });
+  };
+
+  await openScreen();
+  await captureText('empty', t('backup.status.empty'));
+
+  await controls.loadSampleRecords(600);
+  await page.clock.setSystemTime(Date.now() + 20 * DAY_MS);
+  await controls.restartApp();
+  await captureText('reminder', t('backup.reminderAction'));
+  await openScreen();
+  await captureText('never', t('backup.status.neverDetail'));
+
+  const [download] = await Promise.all([page.waitForEvent('download'), press(t('backup.create'))]);
+  await captureText('saved-question', t('backup.saved.title'));
+  await press(t('backup.saved.confirm'));
+  await captureText('up-to-date', t('backup.status.upToDate'));
+
+  const ownBackup = await readFile(await download.path());
+  await chooseFile(t('backup.restore.choose'), ownBackup.subarray(0, 5000));
+  await captureText('truncated', t('backup.problems.truncated.title'));
+  await chooseFile(t('backup.restore.chooseAnother'), ownBackup);
+  await captureText('nothing-new', t('backup.restore.nothingNew'));
+  await press(t('common.done'));
+
+  const otherBackup = await readFile(FIXTURE_PATH);
+  await chooseFile(t('backup.restore.choose'), otherBackup);
+  await captureText('preview', t('backup.restore.mergeNote'));
+  await press(t('backup.restore.confirm'));
+  await captureText('result', t('backup.restore.finished'));
+};

@@ -1,0 +1,50 @@
+import type { Scenario } from '../scenario';
+
+export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
+  const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
+  const increase = (label: string) => press(t('labels.stepper.increase', { label }));
+  const startNumber = page.getByLabel(t('labels.startNumber'));
+  const openScreen = async () => {
+    await press(t('settings.printLabels'));
+    await startNumber.waitFor();
+  };
+
+  await controls.loadSampleRecords(122);
+  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await openScreen();
+  await capture('new-sheets');
+
+  await press(t('labels.start.title'));
+  await increase(t('labels.start.row'));
+  await increase(t('labels.start.row'));
+  await increase(t('labels.start.column'));
+  await capture('start-position');
+  await press(t('common.done'));
+
+  await press(t('labels.layout.title'));
+  await press(t('labels.layout.papers.withoutGutters'));
+  await press(t('labels.layout.moveRight'));
+  await press(t('labels.layout.moveUp'));
+  await capture('paper-and-alignment');
+  await press(t('common.done'));
+
+  await startNumber.fill('999990');
+  await capture('past-last-number');
+
+  await startNumber.fill('100');
+  await press(/D-000100/);
+  await page.getByText(t('labels.warning.usedTitle')).waitFor();
+  await capture('numbers-in-use');
+  await press(t('common.cancel'));
+
+  await startNumber.fill('123');
+  await controls.simulate({ isSharingUnavailable: true });
+  await press(/D-000123/);
+  await page.getByText(t('exporting.sharingUnavailable')).waitFor();
+  await capture('sharing-unavailable');
+  await controls.simulate({ isSharingUnavailable: false });
+
+  await press(/D-000123/);
+  await page.getByText(t('labels.ready.title')).waitFor();
+  await capture('ready');
+};

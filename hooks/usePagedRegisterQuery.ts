@@ -7,7 +7,7 @@ import type { Database } from '@/services/database/sqlTypes';
 
 import { REGISTER_QUERY_KEY } from './useRegisterQuery';
 
-export const FIRST_PAGE_SIZE = 30;
+const FIRST_PAGE_SIZE = 30;
 
 export interface PagedQuery<Row> {
   query: UseQueryResult<Row[]>;

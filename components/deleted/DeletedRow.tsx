@@ -45,6 +45,6 @@ export function DeletedRow({ container, onRestore }: DeletedRowProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
   dates: { flex: 1 },
 });

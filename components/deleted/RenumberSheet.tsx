@@ -1,11 +1,13 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Container } from '@/domain/containers/container';
+import { isFarAhead } from '@/domain/labels/labelRange';
 import { parseLabelNo } from '@/domain/labels/parseLabelNo';
 import { useAction } from '@/hooks/useAction';
 import { formatErrorMessage, formatTitle } from '@/locales/formatMessages';
+import { requestConfirmation } from '@/stores/dialogStore';
 
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -28,10 +30,20 @@ export function RenumberSheet(props: RenumberSheetProps): ReactNode {
     defaultValues: { labelText: suggestedLabelNo ?? '' },
   });
 
+  async function confirmGap(labelNo: string): Promise<boolean> {
+    if (suggestedLabelNo === null || !isFarAhead(labelNo, suggestedLabelNo)) return true;
+    return requestConfirmation({
+      title: t('capture.labelNo.farAheadTitle', { labelNo }),
+      message: t('capture.labelNo.farAheadMessage', { nextLabelNo: suggestedLabelNo }),
+      confirmLabel: t('capture.labelNo.farAheadConfirm'),
+    });
+  }
+
   const submit = useAction(() =>
     handleSubmit(async ({ labelText }) => {
       const labelNo = parseLabelNo(labelText);
       if (!labelNo) return setError('labelText', { message: 'invalidLabelNo' });
+      if (!(await confirmGap(labelNo))) return;
       await onSubmit(labelNo).catch((error: unknown) =>
         setError('labelText', { message: formatErrorMessage(error, t) }),
       );

@@ -43,14 +43,14 @@ export function ScannerPanel({ scanner, hint }: ScannerPanelProps): ReactNode {
       {permission === 'denied' ? (
         <Notice
           icon="camera-outline"
-          message={t('storeroom.camera.denied')}
+          message={t('common.camera.deniedTitle')}
           action={{ label: t('common.camera.openSettings'), onPress: openSettings.run }}
         />
       ) : (
         <Notice
           tone="primary"
           icon="camera-outline"
-          message={t('storeroom.camera.ask')}
+          message={t('storeroom.cameraPrompt')}
           action={{ label: t('common.camera.allow'), onPress: allowCamera.run }}
         />
       )}

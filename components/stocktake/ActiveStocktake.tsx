@@ -133,6 +133,6 @@ export function ActiveStocktake(props: ActiveStocktakeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  progress: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   listHeader: { gap: SPACING.sm, paddingBottom: SPACING.sm },
 });

@@ -12,7 +12,6 @@ import { IconTile } from '../ui/IconTile';
 import { SummaryTile, SummaryTileRow } from '../ui/SummaryTile';
 import { STATUS_STYLES } from './statusStyles';
 import { StocktakeProgress } from './StocktakeProgress';
-import { formatProgress } from './stocktakeText';
 
 interface ReportSummaryProps {
   counts: ItemCounts;
@@ -44,8 +43,7 @@ export function ReportSummary(props: ReportSummaryProps): ReactNode {
               ? t('stocktake.report.complete')
               : t('stocktake.report.missing', { count: counts.missing })}
           </AppText>
-          <AppText variant="secondary">{formatProgress(counts, t)}</AppText>
-          <AppText variant="caption" tone="muted">
+          <AppText variant="secondary" tone="muted">
             {t('stocktake.finishedAt', { time: formatDateTime(finishedAt) })}
           </AppText>
         </View>

@@ -11,7 +11,7 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { StocktakeProgress } from './StocktakeProgress';
-import { formatProgress, formatScope } from './stocktakeText';
+import { formatScope } from './stocktakeText';
 
 interface StocktakeRowProps {
   stocktake: StocktakeSummary;
@@ -52,9 +52,8 @@ export function StocktakeRow({ stocktake, onPress }: StocktakeRowProps): ReactNo
             label={t('stocktake.unresolvedCount', { count: unresolvedCount })}
           />
         )}
-        <AppText variant="secondary">{formatProgress(counts, t)}</AppText>
       </View>
-      {!finishedAt && <StocktakeProgress counts={counts} />}
+      <StocktakeProgress counts={counts} />
     </ListRow>
   );
 }

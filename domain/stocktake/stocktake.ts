@@ -80,7 +80,10 @@ export type StocktakeWithItems = z.infer<typeof stocktakeWithItemsSchema>;
 /** A whole site, or one of its shelves. */
 export type LocationScope = Pick<Stocktake, 'site' | 'shelf'>;
 
-export function isInScope(location: ContainerLocation, scope: LocationScope): boolean {
+export function isInScope(
+  location: Pick<ContainerLocation, 'site' | 'shelf'>,
+  scope: LocationScope,
+): boolean {
   return location.site === scope.site && (scope.shelf === null || location.shelf === scope.shelf);
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { LocationScope } from '@/domain/stocktake/stocktake';
 import { countFieldValues, countShelves } from '@/services/containers/fieldValueQueries';
+import { clearCapturePrefill } from '@/services/locations/clearCapturePrefill';
 import { renameLocation } from '@/services/locations/locationCommands';
 import { listOverlappingStocktakes } from '@/services/stocktake/stocktakeQueries';
 import { requestConfirmation } from '@/stores/dialogStore';
@@ -48,6 +49,8 @@ export function useRenameLocation(
     const revisions = await register.write((transaction) =>
       renameLocation(transaction, scope, newName),
     );
+    // The rename has committed, so a failure to store a preference must not be reported.
+    await clearCapturePrefill(register.preferences, scope).catch(() => undefined);
     showUndoToast(t(`storeroom.rename.${kind}Done`, values), revisions);
     return 'renamed';
   };

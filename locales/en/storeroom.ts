@@ -42,13 +42,10 @@ export const storeroom = {
     hint: 'The digits are enough: 123 is D-000123.',
     submit: 'Enter',
   },
-  camera: {
-    ask: 'Use the camera to scan labels.',
-    denied: 'Camera access is off. You can still type numbers.',
-  },
+  cameraPrompt: 'Use the camera to scan labels.',
   move: {
     title: 'Move containers',
-    containersStep: 'Containers ({{containerCount, number}})',
+    containersStep: 'Select ({{containerCount, number}})',
     destinationStep: 'Destination',
     scanHint: 'Scan each container to move',
     empty: 'Scan labels or type numbers to list the containers to move.',

@@ -41,13 +41,10 @@ export const storeroom: JapaneseMessages<typeof english> = {
     hint: '数字だけで入力できます（123 → D-000123）。',
     submit: '入力',
   },
-  camera: {
-    ask: 'カメラでラベルを読み取れます。',
-    denied: 'カメラは使えません。番号の入力で続けられます。',
-  },
+  cameraPrompt: 'カメラでラベルを読み取れます。',
   move: {
     title: 'まとめて移動',
-    containersStep: '箱（{{containerCount, number}}件）',
+    containersStep: '対象（{{containerCount, number}}件）',
     destinationStep: '移動先',
     scanHint: '移動する箱のラベルを読み取ります',
     empty: 'ラベルを読み取るか番号を入力して、移動する箱を追加してください。',

@@ -32,7 +32,7 @@ export class SyncError extends Error {
   }
 }
 
-/** Every request throws `SyncError`, so any other error comes from the device's own storage. */
+/** A failed request throws `SyncError`, so any other failure is of the device's own storage. */
 export function getSyncFailure(error: unknown): SyncFailure {
   return error instanceof SyncError ? error.failure : 'localStorage';
 }

@@ -88,13 +88,18 @@ async function fetchWithTimeout(
   const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
   endpoint.signal?.addEventListener('abort', abortRequest);
   // An abort is not certain to end a body that is being read, so the race enforces it.
-  const abortion = new Promise<never>((_resolve, reject) =>
+  const abortRejection = new Promise<never>((_resolve, reject) =>
     controller.signal.addEventListener('abort', () => reject(new Error('The request aborted'))),
   );
 
   try {
-    return await Promise.race([fetchReply(endpoint, path, body, controller.signal), abortion]);
+    return await Promise.race([
+      fetchReply(endpoint, path, body, controller.signal),
+      abortRejection,
+    ]);
   } catch (cause) {
+    // A cancellation says nothing about the server, so it must not use an attempt.
+    if (endpoint.signal?.aborted) throw cause;
     if (!(await endpoint.services.networkStatus.isConnected())) {
       throw new SyncError('offline', { cause });
     }

@@ -213,6 +213,17 @@ describe('with a server', () => {
     expect(device.services.backgroundTask.isScheduled).toBe(false);
   });
 
+  it('uses no attempt for a request that saving the key cancels', async () => {
+    server.failNextRequest('timeout', 'POST');
+    server.failNextRequest('dropBeforeApply', 'POST');
+    await addContainer(device.register);
+    await jest.advanceTimersByTimeAsync(5 * SECOND_MS);
+
+    await device.connect();
+
+    expect(await device.listOps()).toMatchObject([{ attempts: 1, failureReason: 'unreachable' }]);
+  });
+
   it('disconnects without waiting for a request, and makes no other', async () => {
     server.fault = 'timeout';
     await addContainer(device.register);

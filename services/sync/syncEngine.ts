@@ -22,6 +22,17 @@ import {
 } from './syncConnection';
 import { startSyncTriggers } from './syncTriggers';
 
+export type SyncServices = Pick<
+  AppServices,
+  | 'fetch'
+  | 'networkStatus'
+  | 'backgroundTask'
+  | 'secureStorage'
+  | 'preferences'
+  | 'clock'
+  | 'idGenerator'
+>;
+
 /** Lets a burst of edits travel in one request. */
 export const LOCAL_CHANGE_DELAY_MS = 2 * SECOND_MS;
 
@@ -42,12 +53,12 @@ export class SyncEngine {
   private pageSize = MAX_PAGE_SIZE;
 
   private constructor(
-    private readonly services: AppServices,
+    private readonly services: SyncServices,
     private readonly register: Register,
   ) {}
 
   /** Makes no request: the app or the background task starts the first run. */
-  static async open(services: AppServices, register: Register): Promise<SyncEngine> {
+  static async open(services: SyncServices, register: Register): Promise<SyncEngine> {
     const engine = new SyncEngine(services, register);
     await engine.loadConnection();
     return engine;

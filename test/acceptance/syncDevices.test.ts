@@ -18,7 +18,7 @@ async function syncInOrder(...devices: SyncDevice[]) {
 }
 
 async function markSeenTwice({ register, services }: SyncDevice, containerId: string) {
-  for (const _tap of [1, 2]) {
+  for (let tapCount = 0; tapCount < 2; tapCount++) {
     services.clock.advanceTime(60_000);
     await register.write((transaction) => markContainersSeen(transaction, [containerId]));
   }

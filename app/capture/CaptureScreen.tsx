@@ -35,6 +35,7 @@ export function CaptureScreen({ navigation }: ScreenProps<'Capture'>): ReactNode
     <CaptureFlow
       key={containerId}
       opened={draftQuery.data}
+      previousContainerId={savedContainer?.id}
       onSaved={setSavedContainer}
       onStartOver={openNextDraft}
       onOpenRecord={openRecord}

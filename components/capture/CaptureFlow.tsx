@@ -9,6 +9,7 @@ import { useCaptureDraft } from '@/hooks/capture/useCaptureDraft';
 import { useCaptureSteps } from '@/hooks/capture/useCaptureSteps';
 import { useDraftDiscard } from '@/hooks/capture/useDraftDiscard';
 import { type DraftCallbacks, useDraftSubmission } from '@/hooks/capture/useDraftSubmission';
+import { useKeyboardVisibility } from '@/hooks/capture/useKeyboardVisibility';
 import { useAction } from '@/hooks/useAction';
 import type { OpenedDraft } from '@/services/capture/createCaptureService';
 
@@ -25,6 +26,8 @@ import { ReasonSheet } from './ReasonSheet';
 
 interface CaptureFlowProps extends DraftCallbacks {
   opened: OpenedDraft;
+  /** The container that this screen saved last. */
+  previousContainerId?: string;
   /** For the tab: shows "Start over", and is called after it has discarded the draft. */
   onStartOver?: () => void;
   /** For a pushed screen: shows the back button. Leaving discards the draft. */
@@ -34,6 +37,7 @@ interface CaptureFlowProps extends DraftCallbacks {
 /** The three steps for one draft. Give it the draft's `containerId` as its key. */
 export function CaptureFlow({
   opened,
+  previousContainerId,
   onStartOver,
   onBack,
   ...callbacks
@@ -46,6 +50,7 @@ export function CaptureFlow({
   const steps = useCaptureSteps(editor, submission);
   const { hasInput, discardDraft } = useDraftDiscard(draft, opened);
   const [isChoosingReason, setIsChoosingReason] = useState(false);
+  const isKeyboardVisible = useKeyboardVisibility();
   const isUnchanged = draft === opened.draft;
 
   const save = useAction(submission.saveDraft);
@@ -77,6 +82,8 @@ export function CaptureFlow({
         <CaptureFooter
           step={draft.step}
           isCameraNext={steps.isCameraNext}
+          isKeyboardVisible={isKeyboardVisible}
+          isDisabled={editor.isLabelNoPending}
           isSaving={save.isRunning}
           onNext={steps.advance.run}
           onSave={() => save.run(null)}
@@ -89,7 +96,7 @@ export function CaptureFlow({
         currentIndex={steps.stepIndex}
         onSelect={steps.selectStep}
       />
-      {opened.isRestored && isUnchanged && (
+      {opened.isRestored && isUnchanged && !isKeyboardVisible && (
         <View style={styles.notice}>
           <Notice tone="primary" icon="time-outline" message={t('capture.restored')} />
         </View>
@@ -97,6 +104,7 @@ export function CaptureFlow({
       {draft.step === 'labelNo' && (
         <LabelNoStep
           editor={editor}
+          previousContainerId={previousContainerId}
           refusal={submission.labelNoRefusal}
           onSubmit={steps.advance.run}
           onOpenRecord={callbacks.onOpenRecord}

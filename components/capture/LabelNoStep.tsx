@@ -14,9 +14,11 @@ import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { ScreenScroll } from '../ui/Screen';
 import { TextField } from '../ui/TextField';
+import { PreviousContainer } from './PreviousContainer';
 
 interface LabelNoStepProps {
   editor: DraftEditor;
+  previousContainerId?: string;
   refusal: LabelNoRefusal | null;
   onSubmit: () => void;
   onOpenRecord: (containerId: string) => void;
@@ -24,6 +26,7 @@ interface LabelNoStepProps {
 
 export function LabelNoStep({
   editor,
+  previousContainerId,
   refusal,
   onSubmit,
   onOpenRecord,
@@ -76,6 +79,9 @@ export function LabelNoStep({
         label={t('capture.labelNo.scan')}
         onPress={() => setIsScanning(true)}
       />
+      {previousContainerId && (
+        <PreviousContainer containerId={previousContainerId} onOpenRecord={onOpenRecord} />
+      )}
       {isScanning && (
         <LabelScanOverlay onLabelScanned={setLabelNoText} onClose={() => setIsScanning(false)} />
       )}

@@ -15,15 +15,17 @@ interface LocationSheetProps {
   onClose: () => void;
 }
 
-/** The three parts are saved together, as shown: a shelf means nothing at another site. */
+/** A part that the user has not changed follows `location`, so saving keeps a concurrent change. */
 export function LocationSheet({ location, onSave, onClose }: LocationSheetProps): ReactNode {
   const { t } = useTranslation();
   const { site, shelf, position } = location;
   const form = useForm({
     resolver: zodResolver(locationSchema),
     defaultValues: { site, shelf, position },
+    values: { site, shelf, position },
+    resetOptions: { keepDirtyValues: true },
   });
-  const { isDirty } = form.formState;
+  const isDirty = Object.keys(form.formState.dirtyFields).length > 0;
 
   const save = useAction(() =>
     form.handleSubmit(async (values) => {

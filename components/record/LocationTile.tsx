@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { createThemedStyles, useColors } from '@/contexts/ThemeContext';
 import type { ContainerLocation } from '@/domain/containers/container';
 import { formatLocation } from '@/domain/containers/location';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
 
 interface LocationTileProps {
   location: ContainerLocation;
@@ -18,8 +18,10 @@ interface LocationTileProps {
 
 export function LocationTile({ location, onPress }: LocationTileProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
   const label = t('common.fields.location');
-  const shelfAndPosition = formatLocation({ shelf: location.shelf, position: location.position });
+  const { site, shelf, position } = location;
 
   return (
     <Card
@@ -27,24 +29,34 @@ export function LocationTile({ location, onPress }: LocationTileProps): ReactNod
       onPress={onPress}
       style={styles.tile}
     >
-      <IconTile icon="location" size={44} />
-      <View style={styles.lines}>
-        <AppText variant="caption" tone="muted">
+      <View style={styles.labelRow}>
+        <Icon name="location" size={16} color={colors.primary.accent} />
+        <AppText variant="caption" tone="muted" style={styles.label}>
           {label}
         </AppText>
-        <AppText variant="title">{location.site}</AppText>
-        {shelfAndPosition !== '' && (
-          <AppText variant="title" tone="primary">
-            {shelfAndPosition}
-          </AppText>
-        )}
+        {onPress && <Icon name="create-outline" size={18} />}
       </View>
-      {onPress && <Icon name="pencil-outline" size={18} />}
+      <AppText variant="title">{site}</AppText>
+      <View style={styles.parts}>
+        {[shelf, position].filter(Boolean).map((part, index) => (
+          <View key={index} style={styles.part}>
+            {index > 0 && <Icon name="chevron-forward" size={18} />}
+            <AppText variant="title" tone="primary" style={styles.partText}>
+              {part}
+            </AppText>
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { flexDirection: 'row', alignItems: 'center', gap: SPACING.row, padding: SPACING.row },
-  lines: { flex: 1 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  tile: { padding: SPACING.row, borderLeftWidth: 3, borderLeftColor: colors.primary.accent },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  label: { flex: 1 },
+  // A part moves to the next line whole, instead of breaking inside a word.
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  part: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  partText: { flexShrink: 1 },
+}));

@@ -96,7 +96,7 @@ export function RecordDetail({ record, onBack, onReprint }: RecordDetailProps): 
         />
         <RecordTiles
           container={container}
-          candidates={suggestions.candidates}
+          candidates={suggestions.lastTakenAt >= openedAt ? suggestions.candidates : undefined}
           openedAt={openedAt}
           onEdit={setSheetName}
           onSelectCandidate={(field, value) => saveCandidate.run({ [field]: value })}

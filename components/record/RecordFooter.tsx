@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/layout';
 import type { Container } from '@/domain/containers/container';
 import type { RecordActions } from '@/hooks/record/useRecordActions';
 
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 
 interface RecordFooterProps {
   container: Container;
@@ -30,22 +29,14 @@ export function RecordFooter({ container, actions, onConfirm }: RecordFooterProp
     );
   }
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       <Button
         variant="outline"
         icon={isUndecided ? undefined : 'eye-outline'}
         label={t('record.markSeen')}
         onPress={markSeen.run}
-        style={styles.button}
       />
-      {isUndecided && (
-        <Button label={t('record.confirm')} onPress={onConfirm} style={styles.button} />
-      )}
-    </View>
+      {isUndecided && <Button label={t('record.confirm')} onPress={onConfirm} />}
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.row },
-});

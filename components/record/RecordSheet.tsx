@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDetailTexts } from '@/domain/capture/detailFields';
-import type { PhotoSuggestions } from '@/domain/capture/photoSuggestions';
 import {
   getManualFields,
   UNDECIDED_REASONS,
   type UndecidedReason,
 } from '@/domain/containers/container';
+import type { ReadPhotoSuggestions } from '@/hooks/photos/usePhotos';
 import type { ContainerWithLines } from '@/hooks/record/useContainer';
 import type { RecordActions } from '@/hooks/record/useRecordActions';
 
@@ -27,7 +27,7 @@ export type RecordSheetName = RecordField | 'labelNo' | 'confirm' | 'menu';
 interface RecordSheetProps {
   name: RecordSheetName;
   record: ContainerWithLines;
-  suggestions: PhotoSuggestions;
+  suggestions: ReadPhotoSuggestions;
   actions: RecordActions;
   /** `null` closes the sheet. */
   onChangeSheet: (name: RecordSheetName | null) => void;
@@ -109,7 +109,9 @@ export function RecordSheet(props: RecordSheetProps): ReactNode {
         <ConfirmSheet
           record={record}
           suggestions={suggestions}
-          onConfirm={actions.confirmRecord}
+          onConfirm={(confirmation) =>
+            actions.confirmRecord(confirmation, suggestions.readPhotoIds)
+          }
           onClose={closeSheet}
         />
       );
@@ -117,7 +119,7 @@ export function RecordSheet(props: RecordSheetProps): ReactNode {
       return (
         <DetailSheet
           autoFocus
-          title={t('record.editField', { field: t(`common.fields.${name}`) })}
+          title={t('record.editTitle', { labelNo: container.labelNo })}
           fields={[name]}
           baseTexts={formatDetailTexts(container)}
           candidates={suggestions.candidates}

@@ -33,7 +33,8 @@ const FIELD_ICONS: Record<SuggestedField, IconName> = {
 
 interface RecordTilesProps {
   container: Container;
-  candidates: PhotoSuggestions['candidates'];
+  /** Offered as chips under their fields. */
+  candidates?: PhotoSuggestions['candidates'];
   /** Fields suggested after this time are highlighted. */
   openedAt: string;
   onEdit: (field: RecordField) => void;
@@ -67,12 +68,10 @@ export function RecordTiles(props: RecordTilesProps): ReactNode {
 
   function renderTextTile(field: DetailTextField): ReactNode {
     const value = container[field];
-    const offersCandidates =
-      !container.deleted && !isUndecided && !container.fieldVersions[field].manual;
     return (
       <View key={field}>
         {renderTile(field, field === 'title' && value ? formatTitle(value, t) : value)}
-        {offersCandidates && (
+        {candidates && !container.deleted && (
           <View style={styles.chips}>
             <CandidateChips
               field={field}

@@ -46,9 +46,12 @@ export function ValueTile(props: ValueTileProps): ReactNode {
     >
       <Icon name={icon} color={tone && colors[tone].text} />
       <View style={styles.lines}>
-        <AppText variant="caption" tone={captionTone}>
-          {label}
-        </AppText>
+        <View style={styles.labelRow}>
+          <AppText variant="caption" tone={captionTone} style={styles.label}>
+            {label}
+          </AppText>
+          {isManual && <Badge label={t('common.manual')} />}
+        </View>
         <AppText variant={value ? 'rowTitle' : 'body'} tone={value ? tone : 'muted'}>
           {valueText}
         </AppText>
@@ -58,7 +61,6 @@ export function ValueTile(props: ValueTileProps): ReactNode {
           </AppText>
         ) : null}
       </View>
-      {isManual && <Badge label={t('common.manual')} />}
     </Pressable>
   );
 }
@@ -75,4 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
   highlighted: { backgroundColor: colors.primary.tint },
   pressed: { backgroundColor: colors.pressed },
   lines: { flex: 1 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  label: { flexShrink: 1 },
 }));

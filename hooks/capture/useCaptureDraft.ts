@@ -18,6 +18,8 @@ export interface DraftEditor {
   updateDraft(changes: DraftChanges | ((draft: CaptureDraft) => DraftChanges)): void;
   /** What the user typed, or else the prefilled number. */
   labelNoText: string;
+  /** Whether `labelNoText` is still waiting for the prefilled number. */
+  isLabelNoPending: boolean;
   unusedPrintedLabelNo: string | null;
   locationForm: UseFormReturn<ContainerLocation>;
   suggestions: ReadPhotoSuggestions;
@@ -30,9 +32,9 @@ export function useCaptureDraft(initialDraft: CaptureDraft): DraftEditor {
   const { captureService } = usePhotoServices();
   const [draft, setDraft] = useState(initialDraft);
   // Keyed by the draft, so that the number just saved is never shown for the next container.
-  const offers = useRegisterQuery(['labelNoOffers', containerId], () =>
+  const { data: offers, isPending } = useRegisterQuery(['labelNoOffers', containerId], () =>
     findLabelNoOffers(register),
-  ).data;
+  );
   const locationForm = useForm({
     resolver: zodResolver(locationSchema),
     defaultValues: initialDraft.location,
@@ -60,6 +62,7 @@ export function useCaptureDraft(initialDraft: CaptureDraft): DraftEditor {
         ...(typeof changes === 'function' ? changes(current) : changes),
       })),
     labelNoText: draft.labelNoText ?? offers?.prefilledLabelNo ?? '',
+    isLabelNoPending: isPending && draft.labelNoText === null,
     unusedPrintedLabelNo: offers?.unusedPrintedLabelNo ?? null,
     locationForm,
     suggestions: usePhotoSuggestions(containerId),

@@ -11,6 +11,8 @@ import { useFieldValues } from '../useFieldValues';
 export interface ReadPhotoSuggestions extends PhotoSuggestions {
   /** The photos that the suggestions come from. */
   readPhotoIds: string[];
+  /** When the last of them was taken; `''` when there is none. */
+  lastTakenAt: string;
 }
 
 function usePhotoQuery<Data>(
@@ -44,6 +46,7 @@ export function usePhotoSuggestions(containerId: string): ReadPhotoSuggestions {
     return {
       ...collectSuggestions(pageTexts, knownNames),
       readPhotoIds: photos.map(({ id }) => id),
+      lastTakenAt: photos.at(-1)?.takenAt ?? '',
     };
   }, [readPhotos, knownProperties]);
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePhotoServices } from '@/contexts/PhotoContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Container, ContainerValues, UndecidedReason } from '@/domain/containers/container';
 import {
@@ -19,7 +20,8 @@ import { useUndoToast } from '../useUndoToast';
 export interface RecordActions {
   /** Writes only `changes`, so that a concurrent change of another field is kept. */
   saveChanges(changes: Partial<ContainerValues>): Promise<void>;
-  confirmRecord(confirmation: Confirmation): Promise<void>;
+  /** `readPhotoIds` are the photos whose suggestions `confirmation` has. */
+  confirmRecord(confirmation: Confirmation, readPhotoIds: readonly string[]): Promise<void>;
   markUndecided: Action<[UndecidedReason]>;
   markSeen: Action<[]>;
   deleteRecord: Action<[]>;
@@ -31,6 +33,7 @@ export function useRecordActions(container: Container, onDeleted: () => void): R
   const { id, labelNo } = container;
   const { t } = useTranslation();
   const { register, services } = useRuntime();
+  const { photoLibrary } = usePhotoServices();
   const showUndoToast = useUndoToast();
   const { restoreContainer, restoreSheet } = useRestoreContainer();
 
@@ -63,8 +66,10 @@ export function useRecordActions(container: Container, onDeleted: () => void): R
     saveChanges: async (changes) => {
       await register.write((transaction) => updateContainers(transaction, [id], changes));
     },
-    confirmRecord: async (confirmation) => {
+    confirmRecord: async (confirmation, readPhotoIds) => {
       await register.write((transaction) => confirmContainer(transaction, id, confirmation));
+      // The record is confirmed. After a failure here, later reads are still offered as chips.
+      photoLibrary.applyOtherPhotos(id, readPhotoIds).catch(() => undefined);
       showToast({ message: t('record.confirmed', { labelNo }), tone: 'success' });
     },
     markUndecided,

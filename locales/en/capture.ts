@@ -30,6 +30,7 @@ export const capture = {
     toast: 'Saved {{labelNo}}',
     instruction: 'Put this number on the container',
     next: 'Next container',
+    previous: 'Last saved',
   },
   details: {
     suggested: 'suggested',
@@ -39,7 +40,7 @@ export const capture = {
   inventory: {
     lineCount_one: '{{count, number}} line',
     lineCount_other: '{{count, number}} lines',
-    empty: 'No lines yet. Add one for each document, and search will find it.',
+    empty: 'Add a line for each document, so that search finds it.',
     add: 'Add a line',
     edit: 'Edit line',
     lineText: 'Document',
@@ -56,7 +57,7 @@ export const capture = {
   },
   photos: {
     add: 'Add photo',
-    emptyTitle: 'Photograph a few documents',
+    emptyTitle: 'Photograph a few pages',
     emptyMessage: 'The heading, dates and contents fill in from them.',
     photo: 'Photo {{number}}',
     viewerTitle: 'Photo {{number}} of {{total}}',

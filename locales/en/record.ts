@@ -9,7 +9,7 @@ export const record = {
   markSeen: 'Stocktake: seen',
   markedSeen: 'Marked as seen',
   moreActions: 'More actions',
-  editField: 'Edit: {{field}}',
+  editTitle: 'Edit {{labelNo}}',
   editLabelNo: 'Change number',
   labelNoHint: 'Replace the label on the container too.',
   reprint: 'Reprint label',

@@ -33,6 +33,7 @@ export const capture: JapaneseMessages<typeof english> = {
     toast: '{{labelNo}} を登録しました',
     instruction: 'この番号を箱に貼ってください',
     next: '次の箱を登録',
+    previous: '直前に登録した箱',
   },
   details: {
     suggested: '自動入力',
@@ -41,7 +42,7 @@ export const capture: JapaneseMessages<typeof english> = {
   },
   inventory: {
     lineCount_other: '{{count, number}}行',
-    empty: 'まだありません。書類ごとに1行追加すると、検索で見つかります。',
+    empty: '書類ごとに1行追加すると、検索で見つかります。',
     add: '行を追加',
     edit: '行を編集',
     lineText: '書類名',
@@ -71,7 +72,7 @@ export const capture: JapaneseMessages<typeof english> = {
     readFailed: 'この写真は読み取れませんでした',
     retry: '再読み取り',
     notSaved: '写真を保存できませんでした',
-    notSavedStorageFull: '空き容量が不足しています。写真なしでも登録できます。',
+    notSavedStorageFull: '空き容量が不足しています。\n写真なしでも登録できます。',
     limit: '写真は1件につき{{maxCount}}枚までです。',
     loadFailed: '写真を読み込めませんでした。',
     previous: '前の写真',

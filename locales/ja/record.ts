@@ -12,7 +12,7 @@ export const record: JapaneseMessages<typeof english> = {
   markSeen: '棚卸：現物を確認',
   markedSeen: '現物確認を記録しました',
   moreActions: 'その他の操作',
-  editField: '{{field}}を編集',
+  editTitle: '{{labelNo}} を編集',
   editLabelNo: '管理番号を変更',
   labelNoHint: '箱のラベルも貼り替えてください。',
   reprint: 'ラベルを再印刷',

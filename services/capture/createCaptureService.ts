@@ -10,6 +10,7 @@ import type { AppRuntime } from '../appRuntime';
 import { insertContainer } from '../containers/containerCommands';
 import { findContainerById } from '../containers/containerQueries';
 import type { PhotoLibrary } from '../photos/createPhotoLibrary';
+import { truncateWriteAheadLog } from '../photos/photoDeletion';
 import { insertDismissedLines, listPhotos, markPhotosApplied } from '../photos/photoQueries';
 import { deleteDraft, listDrafts, upsertDraft } from './draftQueries';
 import { readLastCapture, storeLastCapture } from './lastCapture';
@@ -43,13 +44,13 @@ export interface CaptureService {
 }
 
 /** Hands a saved draft's photos over to its record. An undecided record declines them all. */
-function closeSavedDraft(
+async function closeSavedDraft(
   { privateDatabase }: AppRuntime,
   draft: CaptureDraft,
   container: Container,
   readPhotoIds: readonly string[],
 ): Promise<void> {
-  return privateDatabase.transaction(async (executor) => {
+  await privateDatabase.transaction(async (executor) => {
     const photoIds =
       container.status === 'undecided'
         ? (await listPhotos(executor, container.id)).map(({ id }) => id)
@@ -58,6 +59,7 @@ function closeSavedDraft(
     await insertDismissedLines(executor, container.id, listDismissedTexts(draft.lines));
     await deleteDraft(executor, container.id);
   });
+  await truncateWriteAheadLog(privateDatabase);
 }
 
 /** Resolves to the unsaved drafts. One whose record exists was killed before it was closed. */

@@ -3,7 +3,7 @@ import { MAX_PHOTO_COUNT } from '@/domain/validation/limits';
 import type { AppRuntime } from '../appRuntime';
 import type { Unsubscribe } from '../appServices';
 import { createTaskQueue } from '../createTaskQueue';
-import { queryCount } from '../database/bulkStatements';
+import { JSON_LIST, queryCount } from '../database/bulkStatements';
 import { deleteExpiredPhotos, deletePhotos } from './photoDeletion';
 import { applyReadPhotos, downsizeNextPhoto, readNextPhoto } from './processPhotos';
 
@@ -22,6 +22,8 @@ export interface PhotoLibrary {
   removePhoto(photoId: string): Promise<void>;
   removeContainerPhotos(containerId: string): Promise<void>;
   retryReading(photoId: string): Promise<void>;
+  /** Withdraws an undecided record's refusal of suggestions, except from `appliedPhotoIds`. */
+  applyOtherPhotos(containerId: string, appliedPhotoIds: readonly string[]): Promise<void>;
   /** Reads, applies and downsizes the pending photos, one at a time. Never rejects. */
   processPendingPhotos(): Promise<void>;
   subscribe(listener: () => void): Unsubscribe;
@@ -108,6 +110,13 @@ export function createPhotoLibrary(runtime: AppRuntime): PhotoLibrary {
           `UPDATE photos SET readState = 'unread', readAttemptCount = 0 WHERE id = ?`,
           [photoId],
         ),
+      );
+      void processPendingPhotos();
+    },
+    applyOtherPhotos: async (containerId, appliedPhotoIds) => {
+      await privateDatabase.run(
+        `UPDATE photos SET isApplied = 0 WHERE containerId = ? AND id NOT IN ${JSON_LIST}`,
+        [containerId, JSON.stringify(appliedPhotoIds)],
       );
       void processPendingPhotos();
     },

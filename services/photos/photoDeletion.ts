@@ -1,6 +1,12 @@
 import type { AppRuntime } from '../appRuntime';
 import { JSON_LIST } from '../database/bulkStatements';
+import type { Database } from '../database/sqlTypes';
 import { selectRetainedContainerIds } from './photoRetention';
+
+/** `secure_delete` overwrites deleted text in the pages, but the log has their earlier versions. */
+export function truncateWriteAheadLog(privateDatabase: Database): Promise<void> {
+  return privateDatabase.runScript('PRAGMA wal_checkpoint(TRUNCATE)');
+}
 
 /**
  * Deletes the rows and then the files, so that an interruption leaves only files without a row,
@@ -25,8 +31,7 @@ export async function deletePhotos(
     return rows;
   });
   for (const { fileName } of deletedRows) await services.photoStorage.deleteFile(fileName);
-  // `secure_delete` overwrites the pages, but the write-ahead log still has their earlier versions.
-  await privateDatabase.runScript('PRAGMA wal_checkpoint(TRUNCATE)');
+  await truncateWriteAheadLog(privateDatabase);
 }
 
 /** Deletes the photos that belong to no draft and no retained record, and files without a row. */

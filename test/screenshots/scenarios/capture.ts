@@ -91,6 +91,8 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await capture('saved');
 
   await tap(t('capture.saved.next'));
+  await waitForText(t('capture.saved.previous'));
+  await capture('next-number');
   await tap(t('common.next'));
   await tap(t('capture.undecided'));
   await page.getByRole('radio', { name: t('common.reasons.sealed_envelope') }).click();

@@ -3,13 +3,15 @@ import type { Scenario } from '../scenario';
 export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   const tap = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
   const tapContaining = (name: string) => page.getByRole('button', { name }).last().click();
+  const tapTile = (label: string) =>
+    page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
   const getField = (name: string) => page.getByRole('textbox', { name, exact: true });
   const waitForText = (text: string) =>
     page.getByText(text).filter({ visible: true }).last().waitFor();
   const waitForToastToHide = (text: string) => page.getByText(text).waitFor({ state: 'hidden' });
 
   await controls.simulate({ cameraPermission: 'granted' });
-  await page.getByLabel(t('common.tabs.capture'), { exact: true }).click();
+  await page.getByRole('tab', { name: t('common.tabs.capture'), exact: true }).click();
   await waitForText(t('capture.labelNo.prefilledHint'));
   await tap(t('common.next'));
   await getField(t('common.fields.site')).fill('本社ビル地下書庫');
@@ -35,6 +37,7 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await tap(t('record.confirm'));
   await capture('confirm');
   await tap(t('record.confirm'));
+  await waitForText('2018-04-01 – 2026-05-20');
   await capture('confirmed');
   await waitForToastToHide(t('record.confirmed', { labelNo: 'D-000001' }));
 
@@ -48,23 +51,23 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await capture('photo-text');
   await tap(t('common.close'));
 
-  await tapContaining(`${t('common.fields.title')}:`);
+  await tapTile(t('common.fields.title'));
   await getField(t('common.fields.title')).fill(
     '青葉ハイツ 賃貸借契約書・修繕工事請求書ほか関係書類一式',
   );
   await capture('edit-heading');
   await tap(t('common.save'));
 
-  await tapContaining(`${t('common.fields.dateSpan')}:`);
+  await tapTile(t('common.fields.dateSpan'));
   await getField(t('common.fields.yearFrom')).fill('H30.4.1');
   await capture('edit-period');
   await tap(t('common.save'));
 
-  await tapContaining(`${t('common.fields.location')}:`);
+  await tapTile(t('common.fields.location'));
   await capture('edit-location');
   await tap(t('common.close'));
 
-  await tapContaining(`${t('common.fields.status')}:`);
+  await tapTile(t('common.fields.status'));
   await capture('status');
   await tap(t('common.close'));
 
@@ -94,13 +97,25 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await tapContaining('D-000002');
   await capture('no-photos-no-inventory');
 
-  await page.getByLabel(t('common.tabs.search'), { exact: true }).first().click();
+  await tap(t('record.addPhotos'));
+  for (const [pageId, date] of [
+    ['parkingContract', '2019-06-01'],
+    ['verticalDeed', '土地売渡証書'],
+  ] as const) {
+    await controls.simulate({ pageId });
+    await tap(t('capture.photos.shutter'));
+    await waitForText(date);
+  }
+  await tap(t('common.done'));
+  await capture('just-suggested');
+
+  await page.getByRole('tab', { name: t('common.tabs.search'), exact: true }).click();
   await tapContaining('D-000002');
   await tap(t('record.moreActions'));
   await tapContaining(t('record.delete'));
   await capture('delete-confirmation');
   await tap(t('common.delete'));
-  await page.getByLabel(t('common.tabs.capture'), { exact: true }).click();
+  await page.getByRole('tab', { name: t('common.tabs.capture'), exact: true }).click();
   await waitForText(t('record.deletedNotice'));
   await waitForToastToHide(t('record.deleted', { labelNo: 'D-000002' }));
   await capture('deleted-elsewhere');

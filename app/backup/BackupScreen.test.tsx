@@ -7,30 +7,26 @@ import { DAY_MS } from '@/domain/time/durations';
 import { countLiveContainers } from '@/services/containers/containerQueries';
 import type { Register } from '@/services/register/registerTypes';
 import { createBackupBytes } from '@/test/support/backupFiles';
+import { openTab, tap } from '@/test/support/captureSteps';
 import { createTestServices } from '@/test/support/createTestServices';
 import { FakeSyncServer } from '@/test/support/fakeSyncServer';
-import { advanceTime, type RenderedApp, renderApp } from '@/test/support/renderApp';
+import { type RenderedApp, renderApp } from '@/test/support/renderApp';
 import { storeConnection } from '@/test/support/syncDevice';
 import { addContainer, editContainer } from '@/test/support/testRegister';
 
 const FILE_BYTES = readFileSync('test/fixtures/backup/version-1.jsonl.gz');
 const REMINDER = 'Changes over 14 days old are not backed up.';
 
-async function press(app: RenderedApp, name: string | RegExp) {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
 async function openBackup(seed?: (register: Register) => Promise<unknown>) {
   const app = await renderApp({ seed });
-  await app.user.press(screen.getByLabelText(/^Settings/));
-  await press(app, /^Backup and restore/);
+  await openTab('Settings');
+  await tap(/^Backup and restore/);
   return app;
 }
 
 async function chooseFile(app: RenderedApp, fileBytes: Uint8Array, sizeBytes?: number) {
   app.services.filePicker.queueFile('backup.jsonl.gz', fileBytes, sizeBytes);
-  await press(app, 'Restore from a backup');
+  await tap('Restore from a backup');
 }
 
 async function countContainers(app: RenderedApp) {
@@ -41,7 +37,7 @@ describe('backing up', () => {
   it('shares one file with the date in its name', async () => {
     const app = await openBackup(addContainer);
 
-    await press(app, 'Back up now');
+    await tap('Back up now');
 
     expect(app.services.sharedFiles).toMatchObject([
       { fileName: 'tanafuda-backup-2026-06-01.jsonl.gz', mimeType: 'application/gzip' },
@@ -49,20 +45,20 @@ describe('backing up', () => {
   });
 
   it('shows the last backup in Settings once the file is saved', async () => {
-    const app = await openBackup(addContainer);
+    await openBackup(addContainer);
 
-    await press(app, 'Back up now');
-    await press(app, 'Yes, I saved it');
-    await press(app, 'Back');
+    await tap('Back up now');
+    await tap('Yes, I saved it');
+    await tap('Back');
 
     expect(await screen.findByText(/^Last backup: 2026-06-01/)).toBeOnTheScreen();
   });
 
   it('records no backup when the file was not saved', async () => {
-    const app = await openBackup(addContainer);
+    await openBackup(addContainer);
 
-    await press(app, 'Back up now');
-    await press(app, 'Not yet');
+    await tap('Back up now');
+    await tap('Not yet');
 
     expect(screen.getByText('No backup yet')).toBeOnTheScreen();
   });
@@ -71,7 +67,7 @@ describe('backing up', () => {
     const app = await openBackup(addContainer);
     app.services.disk.isFull = true;
 
-    await press(app, 'Back up now');
+    await tap('Back up now');
 
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
   });
@@ -91,7 +87,7 @@ describe('restoring', () => {
     const app = await openBackup();
     await chooseFile(app, FILE_BYTES);
 
-    await press(app, 'Restore');
+    await tap('Restore');
 
     expect(screen.getByText('Backup restored')).toBeOnTheScreen();
     expect(await countContainers(app)).toBe(2);
@@ -107,8 +103,8 @@ describe('restoring', () => {
     });
     await chooseFile(app, fileBytes);
 
-    await app.user.press(screen.getByRole('radio', { name: 'Bring back' }));
-    await press(app, 'Restore');
+    await tap('Bring back', 'radio');
+    await tap('Restore');
 
     expect(screen.getByLabelText('Added 1')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^D-000002/ })).toBeOnTheScreen();
@@ -154,10 +150,10 @@ describe('the reminder on Search', () => {
     const app = await renderApp({ seed: addContainer });
     await resumeAfterDays(app, 15);
 
-    await press(app, 'Back up');
-    await press(app, 'Back up now');
-    await press(app, 'Yes, I saved it');
-    await press(app, 'Back');
+    await tap('Back up');
+    await tap('Back up now');
+    await tap('Yes, I saved it');
+    await tap('Back');
 
     expect(screen.queryByText(REMINDER)).not.toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,6 @@ import { ProgressPanel } from '@/components/ui/ProgressPanel';
 import { Screen } from '@/components/ui/Screen';
 import { useBackupCreation } from '@/hooks/backup/useBackupCreation';
 import { useRestore } from '@/hooks/backup/useRestore';
-import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 
 import type { ScreenProps } from '../navigation/routes';
 
@@ -19,7 +18,8 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
   const creation = useBackupCreation();
   const restore = useRestore();
   const { step } = restore;
-  useAndroidBackButton(restore.reset, useIsFocused() && step !== null);
+  // The back swipe and Android's back key return from a restore to the overview.
+  usePreventRemove(step !== null, restore.reset);
 
   if (creation.progress !== null) {
     return (

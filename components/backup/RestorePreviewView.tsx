@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { MenuGroup } from '@/components/ui/MenuGroup';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -45,6 +46,12 @@ export function RestorePreviewView(props: RestorePreviewViewProps): ReactNode {
             })}
             subtitle={fileName}
           />
+          {addedStocktakeCount > 0 && (
+            <MenuRow
+              icon="clipboard-outline"
+              title={t('backup.restore.stocktakes', { count: addedStocktakeCount })}
+            />
+          )}
         </MenuGroup>
         <RestoreTiles summary={preview} />
         {removedCount > 0 && (
@@ -66,13 +73,11 @@ export function RestorePreviewView(props: RestorePreviewViewProps): ReactNode {
             </MenuGroup>
           </Section>
         )}
-        {addedStocktakeCount > 0 && (
-          <Notice
-            icon="clipboard-outline"
-            message={t('backup.restore.stocktakes', { count: addedStocktakeCount })}
-          />
+        {hasChanges && (
+          <AppText variant="secondary" tone="muted">
+            {t('backup.restore.mergeNote')}
+          </AppText>
         )}
-        {hasChanges && <Notice message={t('backup.restore.mergeNote')} />}
         {!hasChanges && !hasDeletedSince && (
           <Notice tone="success" message={t('backup.restore.nothingNew')} />
         )}

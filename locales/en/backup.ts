@@ -7,7 +7,7 @@ export const backup = {
     emptyDetail: 'On a new phone? Restore the backup of the old one.',
     never: 'No backup yet',
     neverDetail: 'A backup keeps the register safe if this phone is lost.',
-    last: 'Last backup: {{dateTime}}',
+    last: 'Last backup\n{{dateTime}}',
     upToDate: 'No record has changed since.',
     pending: 'Changes since {{date}} are not backed up.',
   },
@@ -36,8 +36,8 @@ export const backup = {
     unchanged: 'Unchanged',
     mergeNote: 'The backup is merged with this phone’s register. Newer work is kept.',
     nothingNew: 'This phone already has everything in this backup.',
-    stocktakes_one: '{{count, number}} stocktake is added.',
-    stocktakes_other: '{{count, number}} stocktakes are added.',
+    stocktakes_one: '{{count, number}} stocktake to add',
+    stocktakes_other: '{{count, number}} stocktakes to add',
     removed_one:
       '{{count, number}} container was deleted in the backup, and moves to Recently deleted.',
     removed_other:
@@ -53,9 +53,9 @@ export const backup = {
     confirm: 'Restore',
     finished: 'Backup restored',
     blocked_one:
-      '{{count, number}} container stays deleted because its number is now in use. Tap it to bring it back with a new number.',
+      '{{count, number}} container stays deleted: its number is in use. Tap it to renumber it.',
     blocked_other:
-      '{{count, number}} containers stay deleted because their numbers are now in use. Tap one to bring it back with a new number.',
+      '{{count, number}} containers stay deleted: their numbers are in use. Tap one to renumber it.',
   },
   problems: {
     unchanged: 'Nothing has been changed.',

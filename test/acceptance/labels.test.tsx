@@ -4,28 +4,20 @@ import { getNextLabelNo } from '@/services/labels/nextLabelNo';
 import { recordPrintedRange } from '@/services/labels/printedRangeCommands';
 import { selectEntities } from '@/services/register/entityTables';
 import type { Register } from '@/services/register/registerTypes';
-import { advanceTime, type RenderedApp, renderApp } from '@/test/support/renderApp';
+import { fillField, openTab, tap } from '@/test/support/captureSteps';
+import { type RenderedApp, renderApp } from '@/test/support/renderApp';
 import { addContainer } from '@/test/support/testRegister';
 
-async function press(app: RenderedApp, name: string | RegExp) {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
-async function navigateToPrintLabels(app: RenderedApp) {
-  await app.user.press(screen.getByLabelText(/^Settings/));
-  await press(app, /^Print labels/);
+async function navigateToPrintLabels() {
+  await openTab('Settings');
+  await tap(/^Print labels/);
   await screen.findByLabelText('Start number');
 }
 
 async function openPrintLabels(seed?: (register: Register) => Promise<unknown>) {
   const app = await renderApp({ seed });
-  await navigateToPrintLabels(app);
+  await navigateToPrintLabels();
   return app;
-}
-
-async function enterStartNumber(app: RenderedApp, text: string) {
-  await app.user.paste(screen.getByLabelText('Start number'), text);
 }
 
 function listPrintedLabelNos(app: RenderedApp) {
@@ -39,8 +31,8 @@ async function readPrintedRanges(app: RenderedApp) {
 it('acceptance check 8: one sheet starting at 123 shares a PDF of D-000123 to D-000187', async () => {
   const app = await openPrintLabels();
 
-  await enterStartNumber(app, '123');
-  await press(app, 'Print D-000123 to D-000187');
+  await fillField('Start number', '123');
+  await tap('Print D-000123 to D-000187');
 
   expect(listPrintedLabelNos(app)).toEqual(
     Array.from({ length: 65 }, (_, index) => `D-000${123 + index}`),
@@ -59,8 +51,8 @@ it('starts at the next unused number', async () => {
 it('records the printed range and moves the next number past it', async () => {
   const app = await openPrintLabels();
 
-  await press(app, 'Sheets: more');
-  await press(app, 'Print D-000001 to D-000130');
+  await tap('Sheets: more');
+  await tap('Print D-000001 to D-000130');
 
   expect(await readPrintedRanges(app)).toMatchObject([
     { firstLabelNo: 'D-000001', lastLabelNo: 'D-000130' },
@@ -70,33 +62,33 @@ it('records the printed range and moves the next number past it', async () => {
 
 it('shares the PDF again without using more numbers', async () => {
   const app = await openPrintLabels();
-  await press(app, /^Print D-/);
+  await tap(/^Print D-/);
 
-  await press(app, 'Share the PDF again');
+  await tap('Share the PDF again');
 
   expect(app.services.sharedFiles).toHaveLength(2);
   expect(await readPrintedRanges(app)).toHaveLength(1);
 });
 
 it('prints fewer numbers on a sheet with peeled labels', async () => {
-  const app = await openPrintLabels();
+  await openPrintLabels();
 
-  await press(app, /^Start position/);
-  await press(app, 'Row: more');
-  await press(app, 'Column: more');
-  await press(app, 'Done');
+  await tap(/^Start position/);
+  await tap('Row: more');
+  await tap('Column: more');
+  await tap('Done');
 
   expect(screen.getByRole('button', { name: 'Print D-000001 to D-000059' })).toBeEnabled();
 });
 
 it('remembers the paper and the offset after a restart', async () => {
   const app = await openPrintLabels();
-  await press(app, /^Paper and alignment/);
-  await press(app, 'No gaps');
-  await press(app, 'Move left');
+  await tap(/^Paper and alignment/);
+  await tap('No gaps');
+  await tap('Move left');
 
   await app.restartApp();
-  await navigateToPrintLabels(app);
+  await navigateToPrintLabels();
 
   expect(screen.getByText('No gaps · 0.5 mm left')).toBeOnTheScreen();
 });
@@ -105,19 +97,19 @@ it.each([
   ['999936', 'This passes the last number, D-999999.'],
   ['abc', 'Enter a number such as D-000123 or 123.'],
 ])('refuses the start number %s', async (startText, expectedMessage) => {
-  const app = await openPrintLabels();
+  await openPrintLabels();
 
-  await enterStartNumber(app, startText);
+  await fillField('Start number', startText);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Print labels' })).toBeDisabled();
 });
 
 it('asks before printing numbers far past the next one', async () => {
-  const app = await openPrintLabels();
+  await openPrintLabels();
 
-  await enterStartNumber(app, '999935');
-  await press(app, 'Print D-999935 to D-999999');
+  await fillField('Start number', '999935');
+  await tap('Print D-999935 to D-999999');
 
   expect(screen.getByText('Start at D-999935?')).toBeOnTheScreen();
 });
@@ -130,8 +122,8 @@ describe('a range with saved and printed numbers', () => {
         recordPrintedRange(transaction, { firstLabelNo: 'D-000001', lastLabelNo: 'D-000010' }),
       );
     });
-    await enterStartNumber(app, '1');
-    await press(app, 'Print D-000001 to D-000065');
+    await fillField('Start number', '1');
+    await tap('Print D-000001 to D-000065');
     return app;
   }
 
@@ -149,7 +141,7 @@ describe('a range with saved and printed numbers', () => {
   ])('after "%s" gives %i PDF', async (buttonName, expectedFileCount) => {
     const app = await requestUsedRange();
 
-    await press(app, buttonName);
+    await tap(buttonName);
 
     expect(app.services.sharedFiles).toHaveLength(expectedFileCount);
   });
@@ -160,7 +152,7 @@ describe('no number is used', () => {
     const app = await openPrintLabels();
     app.services.disk.isFull = true;
 
-    await press(app, /^Print D-/);
+    await tap(/^Print D-/);
 
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
     expect(await readPrintedRanges(app)).toEqual([]);
@@ -170,7 +162,7 @@ describe('no number is used', () => {
     const app = await openPrintLabels();
     app.services.shareSheet.isSharingAvailable = false;
 
-    await press(app, /^Print D-/);
+    await tap(/^Print D-/);
 
     expect(screen.getByText(/cannot share files/)).toBeOnTheScreen();
     expect(await readPrintedRanges(app)).toEqual([]);
@@ -179,10 +171,45 @@ describe('no number is used', () => {
   it('by the test sheet', async () => {
     const app = await openPrintLabels();
 
-    await press(app, /^Paper and alignment/);
-    await press(app, 'Print a test sheet');
+    await tap(/^Paper and alignment/);
+    await tap('Print a test sheet');
 
     expect(app.services.sharedFiles).toMatchObject([{ fileName: 'labels_test-sheet.pdf' }]);
     expect(await readPrintedRanges(app)).toEqual([]);
+  });
+});
+
+describe('labels for existing records', () => {
+  it('reprints one label from Record detail without using a number', async () => {
+    const app = await renderApp({
+      seed: (register) => addContainer(register, { labelNo: 'D-000041' }),
+    });
+
+    await tap(/^D-000041/);
+    await tap('More actions');
+    await tap('Reprint label');
+    await tap('Print D-000041');
+
+    expect(listPrintedLabelNos(app)).toEqual(['D-000041']);
+    expect(await readPrintedRanges(app)).toEqual([]);
+  });
+
+  it('prints the numbers of a large import in PDFs of 20 sheets', async () => {
+    const app = await renderApp();
+    const rows = Array.from({ length: 1302 }, (_, index) => `Box ${index},Warehouse A`);
+    app.services.filePicker.queueFile('ledger.csv', ['title,site', ...rows].join('\n'));
+    await openTab('Settings');
+    for (const name of [/^Import a ledger/, 'Choose a file', 'Next', /^Import 1,302/])
+      await tap(name);
+    await tap('Print 1,302 labels');
+
+    await tap('Print D-000001 to D-001300');
+    await tap('Print the other 2');
+    await tap('Print D-001301 to D-001302');
+
+    expect(app.services.sharedFiles.map((file) => file.fileName)).toEqual([
+      'labels_D-000001_D-001300.pdf',
+      'labels_D-001301_D-001302.pdf',
+    ]);
   });
 });

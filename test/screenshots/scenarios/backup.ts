@@ -1,10 +1,27 @@
 import { readFile } from 'node:fs/promises';
+import { gzipSync } from 'node:zlib';
 
+import { openBackup } from '@/domain/backup/backupFormat';
+import { changeContainer } from '@/domain/containers/containerChanges';
 import { DAY_MS } from '@/domain/time/durations';
 
 import type { Scenario } from '../scenario';
 
 const FIXTURE_PATH = 'test/fixtures/backup/version-1.jsonl.gz';
+
+/** A colleague's later backup, in which three records are deleted and one is renumbered. */
+function createLaterBackup(fileBytes: Buffer) {
+  const { header, pages } = openBackup(fileBytes);
+  const containers = [...pages].flatMap(({ content }) => content.container ?? []);
+  const stamp = { updatedAt: header.createdAt, manual: true };
+  const container = [
+    { deleted: true },
+    { deleted: true },
+    { deleted: true },
+    { labelNo: 'D-000900' },
+  ].map((changes, index) => changeContainer(containers[index]!, changes, stamp));
+  return gzipSync(`${JSON.stringify(header)}\n${JSON.stringify({ container })}\n`);
+}
 
 export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   const press = (name: string) => page.getByRole('button', { name }).last().click();
@@ -49,4 +66,16 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await captureText('preview', t('backup.restore.mergeNote'));
   await press(t('backup.restore.confirm'));
   await captureText('result', t('backup.restore.finished'));
+  await press(t('common.done'));
+
+  await chooseFile(t('backup.restore.choose'), createLaterBackup(ownBackup));
+  await captureText('preview-deletes', t('backup.restore.removed', { count: 3 }));
+  await press(t('backup.restore.confirm'));
+  await press(t('common.done'));
+
+  await chooseFile(t('backup.restore.choose'), ownBackup);
+  await page.getByRole('radio', { name: t('backup.restore.revive') }).click();
+  await capture('deleted-since');
+  await press(t('backup.restore.confirm'));
+  await captureText('number-in-use', t('backup.restore.blocked', { count: 2 }));
 };

@@ -1,5 +1,11 @@
 import type { Scenario } from '../scenario';
 
+const LEDGER_ROW_COUNT = 1450;
+const LEDGER = [
+  '文書名,保管場所',
+  ...Array.from({ length: LEDGER_ROW_COUNT }, (_, index) => `請求書綴 ${index},第二倉庫`),
+].join('\n');
+
 export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
   const increase = (label: string) => press(t('labels.stepper.increase', { label }));
@@ -44,7 +50,32 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await capture('sharing-unavailable');
   await controls.simulate({ isSharingUnavailable: false });
 
+  await page.getByText(t('exporting.sharingUnavailable')).waitFor({ state: 'hidden' });
   await press(/D-000123/);
   await page.getByText(t('labels.ready.title')).waitFor();
   await capture('ready');
+
+  await page.getByRole('tab', { name: t('common.tabs.search') }).click();
+  await press(/^D-000122/);
+  await press(t('record.moreActions'));
+  await press(t('record.reprint'));
+  await page.getByText(t('labels.labelCount', { count: 1 }), { exact: true }).waitFor();
+  await capture('reprint');
+
+  await controls.restartApp();
+  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await press(t('settings.import'));
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(t('importing.file.choose')),
+  ]);
+  await chooser.setFiles({ name: '台帳.csv', mimeType: 'text/csv', buffer: Buffer.from(LEDGER) });
+  await press(t('common.next'));
+  await press(t('importing.preview.import', { count: LEDGER_ROW_COUNT }));
+  await press(t('importing.result.printLabels', { count: LEDGER_ROW_COUNT }));
+  await page.getByText(t('labels.sheetCount', { count: 20 })).waitFor();
+  await capture('first-batch');
+  await press(/D-000177/);
+  await page.getByText(t('labels.ready.title')).waitFor();
+  await capture('first-batch-ready');
 };

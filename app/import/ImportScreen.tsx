@@ -37,7 +37,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
   if (progressProps) {
     const { activity, ...panelProps } = progressProps;
     return (
-      <Screen title={t('importing.title')}>
+      <Screen title={t('importing.title')} onBack={panelProps.onCancel}>
         <ProgressPanel
           {...panelProps}
           icon={activity === 'undoing' ? 'arrow-undo-outline' : 'download-outline'}

@@ -27,7 +27,7 @@ export function ExportOptions(props: ExportOptionsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ScreenScroll>
-      <ListRow icon="file-tray-stacked-outline">
+      <ListRow icon="cube-outline">
         <AppText variant="rowTitle">{t('exporting.scope', { count: containerCount })}</AppText>
         <AppText variant="caption" tone="muted">
           {t('exporting.privacy')}

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/contexts/ThemeContext';
+import { formatDateSpan } from '@/domain/capture/detailFields';
 import { formatLocation } from '@/domain/containers/location';
-import { formatDateSpan } from '@/domain/import/compareEntry';
 import { formatEntryRows, formatRowError } from '@/locales/formatImportMessages';
 import { formatTitle } from '@/locales/formatMessages';
 import type { PlannedEntry } from '@/services/import/planImport';
@@ -34,6 +34,7 @@ export function EntryCard({ planned, isSeparate, onToggleSeparate }: EntryCardPr
   const labelNo = planned.outcome === 'rejected' ? entry.labelNo : planned.labelNo;
   const lineCountText =
     lineTexts.length > 0 && t('importing.preview.lineCount', { count: lineTexts.length });
+  const oldNumberText = entry.oldNumber && t('importing.oldNumber', { number: entry.oldNumber });
   const details = [values.propertyName, formatDateSpan(values), lineCountText].filter(Boolean);
 
   const renderIconLine = (
@@ -54,7 +55,7 @@ export function EntryCard({ planned, isSeparate, onToggleSeparate }: EntryCardPr
     <>
       <View style={styles.captionLine}>
         <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.fill}>
-          {[formatEntryRows(entry, t), entry.oldNumber].filter(Boolean).join(' · ')}
+          {[formatEntryRows(entry, t), oldNumberText].filter(Boolean).join(' · ')}
         </AppText>
         {planned.outcome === 'revived' && (
           <Badge tone="success" label={t('importing.preview.revivedBadge')} />

@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/layout';
 import type { ImportPreview, OpenLedger } from '@/hooks/import/useImportFlow';
 import { PREVIEW_TABS, type PreviewSelection } from '@/hooks/import/usePreviewSelection';
 
+import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { SummaryTile, SummaryTileRow } from '../ui/SummaryTile';
 import { DefaultSiteSheet } from './DefaultSiteSheet';
@@ -105,12 +106,12 @@ export function PreviewSummary({
         <Notice message={t('importing.preview.revived', { count: revivedCount })} />
       )}
       {skippedRowNumbers.length > 0 && (
-        <Notice
-          message={t('importing.preview.skipped', {
+        <AppText variant="caption" tone="muted">
+          {t('importing.preview.skipped', {
             count: skippedRowNumbers.length,
             rowNumbers: listedRowNumbers,
           })}
-        />
+        </AppText>
       )}
       {isSiteSheetOpen && (
         <DefaultSiteSheet

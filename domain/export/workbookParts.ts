@@ -22,6 +22,7 @@ const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.sprea
 /** Indexes into `cellXfs`. Number format 49 is Text, so that a cell stays text when edited. */
 const BODY_STYLE = 1;
 const HEADER_STYLE = 2;
+const MULTILINE_STYLE = 3;
 const STYLES = `<styleSheet xmlns="${MAIN_NAMESPACE}">
 <fonts count="2">
 <font><sz val="11"/><name val="Yu Gothic"/></font>
@@ -34,10 +35,11 @@ const STYLES = `<styleSheet xmlns="${MAIN_NAMESPACE}">
 </fills>
 <borders count="1"><border/></borders>
 <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-<cellXfs count="3">
+<cellXfs count="4">
 <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
 <xf numFmtId="49" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
 <xf numFmtId="49" fontId="1" fillId="2" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1"/>
+<xf numFmtId="49" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment wrapText="1"/></xf>
 </cellXfs>
 </styleSheet>`;
 
@@ -80,14 +82,19 @@ function formatCell(text: string, reference: string, style: number): string {
   return `<c r="${reference}" s="${style}" t="inlineStr"><is><t>${escapeText(text)}</t></is></c>`;
 }
 
+/** A spreadsheet shows a line break only in a cell that wraps. */
+function selectStyle(text: string, rowNumber: number): number {
+  if (rowNumber === 1) return HEADER_STYLE;
+  return text.includes('\n') ? MULTILINE_STYLE : BODY_STYLE;
+}
+
 /** `rowNumber` starts at 1, which is the header. */
 export function formatSheetRow(cells: readonly string[], rowNumber: number): string {
   if (rowNumber > MAX_SHEET_ROW_COUNT) {
     throw new RangeError(`rowNumber must be at most ${MAX_SHEET_ROW_COUNT}, received ${rowNumber}`);
   }
-  const style = rowNumber === 1 ? HEADER_STYLE : BODY_STYLE;
   const cellElements = cells.map((text, columnIndex) =>
-    formatCell(text, formatColumnName(columnIndex) + rowNumber, style),
+    formatCell(text, formatColumnName(columnIndex) + rowNumber, selectStyle(text, rowNumber)),
   );
   return `<row r="${rowNumber}">${cellElements.join('')}</row>`;
 }

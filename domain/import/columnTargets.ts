@@ -2,6 +2,7 @@ import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 
 /** `note` is an inventory line that starts with the column's header. */
 export const COLUMN_TARGETS = [
+  'ignored',
   'labelNo',
   'oldNumber',
   'title',
@@ -17,7 +18,6 @@ export const COLUMN_TARGETS = [
   'position',
   'status',
   'undecidedReason',
-  'ignored',
 ] as const;
 
 export type ColumnTarget = (typeof COLUMN_TARGETS)[number];

@@ -1,12 +1,9 @@
+import { formatDateSpan } from '@/domain/capture/detailFields';
 import { formatLocation } from '@/domain/containers/location';
 import { type ExportRecord, LINE_SEPARATOR } from '@/domain/export/exportTable';
 
 import { normalizeKeyText } from './importKey';
 import type { LedgerEntry, LedgerValues } from './ledgerTypes';
-
-export function formatDateSpan({ yearFrom, yearTo }: LedgerValues): string {
-  return yearFrom === yearTo ? (yearFrom ?? '') : `${yearFrom ?? ''} – ${yearTo ?? ''}`.trim();
-}
 
 const TEXT_BY_FIELD = {
   title: ({ title }) => title,

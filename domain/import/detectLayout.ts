@@ -43,8 +43,9 @@ function readHeaders({ rows }: LedgerSheet, rowIndex: number): string[] {
   const combinedRow = combineHeaderRows(upperRow, lowerRow);
   // Cells merged over both rows repeat in the lower one.
   const hasMergedCells = lowerRow.some((cell, index) => cell !== '' && cell === upperRow[index]);
+  const lowerCount = countKnownHeaders(lowerRow);
   const isTwoRowHeader =
-    hasMergedCells || countKnownHeaders(combinedRow) > countKnownHeaders(lowerRow);
+    lowerCount > 0 && (hasMergedCells || countKnownHeaders(combinedRow) > lowerCount);
   return isTwoRowHeader ? combinedRow : lowerRow;
 }
 

@@ -17,7 +17,11 @@ export function readTextFile(bytes: Uint8Array): string[][] {
   if (text.includes('\0')) throw new LedgerFileError('notATable');
 
   // Papa Parse takes one line ending per file, and an edited file can mix them.
-  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+  const input = text.replace(/\r\n?/g, '\n');
+  // Empty lines would mislead its choice of delimiter, but the row numbers must count them.
+  const { delimiter } = Papa.parse(input, { newline: '\n', preview: 1, skipEmptyLines: true }).meta;
+  const { data, errors } = Papa.parse<string[]>(input, {
+    delimiter,
     newline: '\n',
     preview: MAX_SHEET_ROW_COUNT + 1,
   });

@@ -4,12 +4,13 @@ export const importing = {
   row: 'Row {{rowNumber}}',
   rowAndMore_one: 'Row {{rowNumber}} and {{count, number}} more',
   rowAndMore_other: 'Row {{rowNumber}} and {{count, number}} more',
+  oldNumber: 'Box {{number}}',
   rowError: 'Row {{rowNumber}}: {{cause}}',
   listSeparator: ', ',
   errorHeader: 'Import error',
   file: {
-    title: 'Bring in the ledger you already have',
-    formats: 'Excel, CSV or tab-separated text, up to {{maxMegabytes}} MB',
+    title: 'Bring in your ledger',
+    formats: 'Excel, CSV or text, up to {{maxMegabytes}} MB',
     asIs: 'No tidying needed',
     asIsDetail: 'Title rows, merged cells, ditto marks and era dates are understood.',
     numbers: 'Old box numbers stay searchable',
@@ -50,7 +51,7 @@ export const importing = {
   },
   keepOpen: 'Keep the app open. If you cancel, nothing changes.',
   preview: {
-    tabs: { new: 'New', present: 'Already here', rejected: 'Errors' },
+    tabs: { new: 'New', present: 'Existing', rejected: 'Errors' },
     none: {
       new: 'No new containers in this sheet.',
       present: 'None of these is in the register yet.',
@@ -69,7 +70,8 @@ export const importing = {
     different_one: '{{count, number}} row differs from the record with the same number.',
     different_other: '{{count, number}} rows differ from the records with the same numbers.',
     review: 'Review',
-    differentHint: 'Records stay as they are. Tick the rows that are other boxes, to add them.',
+    differentHint:
+      'Same number, other details. Records stay as they are: tick a row to add it too.',
     selectAll: 'Tick all',
     selectNone: 'Untick all',
     addSeparately: 'Add as a separate container',
@@ -78,9 +80,8 @@ export const importing = {
     revived_one: '{{count, number}} deleted container comes back with its number.',
     revived_other: '{{count, number}} deleted containers come back with their numbers.',
     revivedBadge: 'restored',
-    skipped_one: 'Row {{rowNumbers}} is a total, a note or has nothing to import, and is skipped.',
-    skipped_other:
-      'Rows {{rowNumbers}} are totals, notes or have nothing to import, and are skipped.',
+    skipped_one: 'Skipped row {{rowNumbers}}: a total, a note or no content.',
+    skipped_other: 'Skipped rows {{rowNumbers}}: totals, notes or no content.',
     lineCount_one: '{{count, number}} line',
     lineCount_other: '{{count, number}} lines',
     import_one: 'Import {{count, number}} container',

@@ -23,6 +23,6 @@ export const exporting: JapaneseMessages<typeof english> = {
   },
   csvHint:
     'CSVを表計算ソフトで開くと、棚の 007 は 7 に、1-2 は日付に変わります。そのまま残すにはExcelを選んでください。',
-  privacy: '写真、読み取った文字、削除済みの箱は含まれません。',
+  privacy: '写真・読み取り文字・削除済みの箱は対象外です。',
   progress: 'ファイルを作成しています',
 };

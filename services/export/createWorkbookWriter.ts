@@ -29,9 +29,14 @@ export function createWorkbookWriter(
   append: AppendChunk,
 ): WorkbookWriter {
   const pendingChunks: Uint8Array[] = [];
-  const archive = new Zip((error, chunk) => {
-    if (error) throw error;
-    pendingChunks.push(chunk);
+  const archive = new Zip();
+  // fflate emits the chunks that it held back after `end` has returned.
+  const completion = new Promise<void>((resolve, reject) => {
+    archive.ondata = (error, chunk, isFinal) => {
+      if (error) return reject(error);
+      pendingChunks.push(chunk);
+      if (isFinal) resolve();
+    };
   });
 
   function openPart(path: string): ZipDeflate {
@@ -66,6 +71,7 @@ export function createWorkbookWriter(
     async finish() {
       for (const { part } of streamBySheet.values()) part.push(strToU8(SHEET_END), true);
       archive.end();
+      await completion;
       await flushChunks();
     },
   };

@@ -75,6 +75,10 @@ export function TabNavigator(): ReactNode {
 const useStyles = createThemedStyles(() => ({
   label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   badge: {
+    // The icon's box is narrower than "99+".
+    maxWidth: 40,
+    paddingHorizontal: 3,
+    end: -8,
     backgroundColor: FILL_COLORS.danger,
     color: FILL_COLORS.text,
     fontSize: 11,

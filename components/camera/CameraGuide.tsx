@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CAMERA_COLORS, DARK_COLORS, type Tone } from '@/constants/colors';
-import { BAR_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
+import { BAR_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/layout';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -36,16 +36,18 @@ export function CameraGuide({ subject, hint, feedback }: CameraGuideProps): Reac
         </View>
         <View style={[styles.margin, isLabel && styles.growing]} />
       </View>
-      <View style={[styles.margin, styles.hintArea, isLabel && styles.growing]}>
-        {feedback && <Icon name={TONE_ICONS[feedback.tone]} color={color} />}
-        <AppText
-          variant="label"
-          aria-live="polite"
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          style={[styles.hint, { color }]}
-        >
-          {feedback?.message ?? hint}
-        </AppText>
+      <View style={[styles.margin, isLabel && styles.growing]}>
+        <View style={styles.hintBox}>
+          {feedback && <Icon name={TONE_ICONS[feedback.tone]} color={color} />}
+          <AppText
+            variant="label"
+            aria-live="polite"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            style={[styles.hint, { color }]}
+          >
+            {feedback?.message ?? hint}
+          </AppText>
+        </View>
       </View>
     </View>
   );
@@ -58,6 +60,16 @@ const styles = StyleSheet.create({
   pageBand: { flex: 1, flexDirection: 'row' },
   labelBand: { flexDirection: 'row', flexBasis: 170, flexShrink: 1 },
   labelFrame: { width: '60%' },
-  hintArea: { flexDirection: 'row', justifyContent: 'center', gap: 6, padding: SPACING.sm },
+  // Opaque, so that the text keeps its contrast over white paper.
+  hintBox: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    gap: 6,
+    margin: SPACING.xs,
+    paddingHorizontal: SPACING.row,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.dialog,
+    backgroundColor: CAMERA_COLORS.background,
+  },
   hint: { flexShrink: 1, textAlign: 'center' },
 });

@@ -6,6 +6,7 @@ import type {
 } from '@/services/appServices';
 import type { SqlConnection } from '@/services/database/sqlTypes';
 import { openExpoSqliteConnection } from '@/services/device/expoSqliteConnection';
+import { idGenerator } from '@/services/device/idGenerator';
 
 import { version } from '../../package.json';
 import { createPreviewPhotoStorage } from '../camera/createPreviewPhotoStorage';
@@ -55,7 +56,7 @@ export function createPreviewServices(): AppServices {
     backgroundTask: new FakeBackgroundTask(),
     system: previewSystem,
     clock,
-    idGenerator: { createUuid: () => crypto.randomUUID() },
+    idGenerator,
   };
 }
 

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 
 import type { AppServices } from '../appServices';
 import { backgroundTask } from './backgroundTask';
@@ -7,6 +6,7 @@ import { camera } from './camera';
 import { openDatabase } from './databases';
 import { fetchWithoutRedirects } from './fetchWithoutRedirects';
 import { filePicker } from './filePicker';
+import { idGenerator } from './idGenerator';
 import { networkStatus } from './networkStatus';
 import { photoStorage } from './photoStorage';
 import { printer } from './printer';
@@ -32,5 +32,5 @@ export const deviceServices: AppServices = {
   backgroundTask,
   system,
   clock: { now: (): Date => new Date() },
-  idGenerator: { createUuid: randomUUID },
+  idGenerator,
 };

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 as createUuid } from 'uuid';
 
 import { FakeBackgroundTask } from '@/dev/fakes/FakeBackgroundTask';
 import { FakeDisk } from '@/dev/fakes/FakeDisk';
@@ -47,7 +47,7 @@ export function createTestServices() {
     backgroundTask: new FakeBackgroundTask(),
     system: new FakeSystem(),
     clock,
-    idGenerator: { createUuid: (): string => randomUUID() },
+    idGenerator: { createUuid: (): string => createUuid() },
   } satisfies AppServices;
 
   return { ...services, databases, disk, imagesByUri, sharedFiles };

@@ -32,7 +32,7 @@ export async function renderApp({ services = createTestServices(), seed }: Rende
     services,
     // A timer that fires outside act() would leave its render pending for the rest of the test.
     user: userEvent.setup({
-      advanceTimers: (delayMs) => act(() => void jest.advanceTimersByTime(delayMs)),
+      advanceTimers: (delayMs) => act(() => jest.advanceTimersByTimeAsync(delayMs)),
     }),
     /** A second handle for assertions. The running app is not notified of writes through it. */
     openRegister: () => openStoredRegister(services),

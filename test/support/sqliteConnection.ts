@@ -11,11 +11,16 @@ async function callDriver<Result>(call: () => Result): Promise<Result> {
   }
 }
 
+/** Under Jest, the driver's objects have another realm's prototype, which fails deep equality. */
+function copyRows(rows: unknown[]): never[] {
+  return Array.from(rows, (row) => ({ ...(row as object) }) as never);
+}
+
 export function openSqliteConnection(path = ':memory:'): SqlConnection {
   const driver = new BetterSqlite3(path);
   return {
     query: (sql, parameters = []) =>
-      callDriver(() => driver.prepare(sql).all(parameters) as never[]),
+      callDriver(() => copyRows(driver.prepare(sql).all(parameters))),
     run: (sql, parameters = []) => callDriver(() => void driver.prepare(sql).run(parameters)),
     runScript: (sql) => callDriver(() => void driver.exec(sql)),
     close: () => callDriver(() => void driver.close()),

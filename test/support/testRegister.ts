@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 as createUuid } from 'uuid';
 
 import type { Container, ContainerValues } from '@/domain/containers/container';
 import type { ContainerRevision, NewContainer } from '@/domain/containers/containerChanges';
@@ -28,7 +28,7 @@ export function createTestRegister(overrides: Partial<RegisterServices> = {}): P
     openDatabase: async () => openSqliteConnection(),
     preferences: createMemoryStorage(),
     clock: { now: () => new Date(START_TIME_MS + 1000 * elapsedSeconds++) },
-    idGenerator: { createUuid: randomUUID },
+    idGenerator: { createUuid },
     ...overrides,
   });
 }

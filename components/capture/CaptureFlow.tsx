@@ -10,6 +10,7 @@ import { useCaptureSteps } from '@/hooks/capture/useCaptureSteps';
 import { useDraftDiscard } from '@/hooks/capture/useDraftDiscard';
 import { type DraftCallbacks, useDraftSubmission } from '@/hooks/capture/useDraftSubmission';
 import { useKeyboardVisibility } from '@/hooks/capture/useKeyboardVisibility';
+import { useLastLocationChange } from '@/hooks/capture/useLastLocationChange';
 import { useAction } from '@/hooks/useAction';
 import type { OpenedDraft } from '@/services/capture/createCaptureService';
 
@@ -28,7 +29,7 @@ interface CaptureFlowProps extends DraftCallbacks {
   opened: OpenedDraft;
   /** The container that this screen saved last. */
   previousContainerId?: string;
-  /** For the tab: shows "Start over", and is called after it has discarded the draft. */
+  /** For the tab: shows "Start over", and is called when this draft is to be replaced. */
   onStartOver?: () => void;
   /** For a pushed screen: shows the back button. Leaving discards the draft. */
   onBack?: () => void;
@@ -62,6 +63,9 @@ export function CaptureFlow({
   });
   usePreventRemove(onBack !== undefined && !isUnchanged, ({ data }) => {
     void discard.run(() => navigation.dispatch(data.action));
+  });
+  useLastLocationChange(opened.draft, () => {
+    if (isUnchanged && !opened.isRestored) onStartOver?.();
   });
 
   return (

@@ -4,9 +4,10 @@ import { useMemo } from 'react';
 import { PHOTO_QUERY_KEY } from '@/contexts/PhotoContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { collectSuggestions, type PhotoSuggestions } from '@/domain/capture/photoSuggestions';
+import { countFieldValues } from '@/services/containers/fieldValueQueries';
 import { listPhotos, type Photo } from '@/services/photos/photoQueries';
 
-import { useFieldValues } from '../useFieldValues';
+import { useRegisterQuery } from '../useRegisterQuery';
 
 export interface ReadPhotoSuggestions extends PhotoSuggestions {
   /** The photos that the suggestions come from. */
@@ -37,16 +38,19 @@ export function usePhotos(containerId: string): UseQueryResult<Photo[]> {
 
 export function usePhotoSuggestions(containerId: string): ReadPhotoSuggestions {
   const readPhotos = usePhotoQuery(containerId, selectReadPhotos).data;
-  const knownProperties = useFieldValues('propertyName').data;
+  const hasPhotos = usePhotoQuery(containerId, (photos) => photos.length > 0).data ?? false;
+  // Listing the names scans an index of the whole register, which most records never need.
+  const { data: knownNames } = useRegisterQuery(['propertyNames', hasPhotos], async (database) =>
+    hasPhotos ? (await countFieldValues(database, 'propertyName')).map(({ value }) => value) : [],
+  );
 
   return useMemo(() => {
     const photos = readPhotos ?? [];
     const pageTexts = photos.map(({ ocrText }) => ocrText);
-    const knownNames = knownProperties?.map(({ value }) => value);
     return {
       ...collectSuggestions(pageTexts, knownNames),
       readPhotoIds: photos.map(({ id }) => id),
       lastTakenAt: photos.at(-1)?.takenAt ?? '',
     };
-  }, [readPhotos, knownProperties]);
+  }, [readPhotos, knownNames]);
 }

@@ -159,6 +159,18 @@ describe('a label scanned in Search', () => {
     expect(getFieldValue('Number')).toBe('D-000003');
   });
 
+  it('becomes the prefilled site of the untouched Capture tab', async () => {
+    const app = await renderApp({ seed });
+    await openTab('Capture');
+    await registerScannedLabel(app, 'D-000007');
+    await saveAtSite('Scanned site');
+
+    await openTab('Capture');
+    await tap(/Location/, 'tab');
+
+    expect(getFieldValue('Site')).toBe('Scanned site');
+  });
+
   it('leaves the draft of the Capture tab intact', async () => {
     const app = await renderApp({ seed });
     await startCapture('Tab site');

@@ -16,6 +16,7 @@ import {
 } from '@/test/support/captureSteps';
 import { createTestServices } from '@/test/support/createTestServices';
 import { type RenderedApp, renderApp } from '@/test/support/renderApp';
+import { addContainer } from '@/test/support/testRegister';
 
 async function renderCapture() {
   const app = await renderApp();
@@ -134,6 +135,17 @@ describe('a suggestion', () => {
     expect(await readRecords(app)).toMatchObject([
       { title: '請求書', yearFrom: '2026-05-20', lineTexts: [INVOICE_LINE] },
     ]);
+  });
+
+  it('uses the spelling of a property that the register already has', async () => {
+    const app = await renderApp({
+      seed: (register) => addContainer(register, { propertyName: 'グランメゾン桜坂' }),
+    });
+    await startCapture();
+
+    await photographPages(app, '請求書\n物件名 グランメソン桜坂');
+
+    expect(getFieldValue('Property')).toBe('グランメゾン桜坂');
   });
 
   it('that the user deleted does not return after Save', async () => {

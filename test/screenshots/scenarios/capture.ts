@@ -5,7 +5,8 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   const getField = (name: string) => page.getByRole('textbox', { name, exact: true });
   const waitForText = (text: string) =>
     page.getByText(text).filter({ visible: true }).last().waitFor();
-  const openCapture = () => page.getByLabel(t('common.tabs.capture'), { exact: true }).click();
+  const openCapture = () =>
+    page.getByRole('tab', { name: t('common.tabs.capture'), exact: true }).click();
   const scrollDown = () =>
     page
       .getByText(t('common.fields.inventory'), { exact: true })
@@ -100,4 +101,18 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await tap(t('common.save'));
   await waitForText(t('capture.saved.undecidedTitle'));
   await capture('saved-undecided');
+
+  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await page.getByRole('button', { name: t('settings.printLabels') }).click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /D-000063.*D-000127/ }).click();
+  await download;
+  await controls.simulate({ cameraPermission: 'granted' });
+  await controls.restartApp();
+  await openCapture();
+  await getField(t('common.fields.labelNo')).fill('128');
+  await waitForText(t('capture.labelNo.usePrinted', { labelNo: 'D-000063' }));
+  await capture('printed-label');
+  await tap(t('capture.labelNo.scan'));
+  await capture('scan');
 };

@@ -22,22 +22,6 @@ export interface DateParts {
   isFiscalYear?: boolean;
 }
 
-export type MatchGroups = Partial<Record<string, string>>;
-
-/** The text around a match, of bounded length so that scanning a page stays linear. */
-export interface MatchContext {
-  before: string;
-  after: string;
-}
-
-/** One way of writing a date. `readParts` returns null for a match that must be refused. */
-export interface DateNotation {
-  /** A cheap global pattern found near the start of every match, so that other text is skipped. */
-  hint: RegExp;
-  pattern: RegExp;
-  readParts: (groups: MatchGroups, context: MatchContext) => DateParts | null;
-}
-
 const MIN_YEAR = 1800;
 const MAX_YEAR = 2199;
 

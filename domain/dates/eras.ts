@@ -7,7 +7,7 @@ export interface Era {
   firstYear: number;
   /** Exceeds the era's real length, because contracts name future dates in the current era. */
   maxEraYear: number;
-  /** Abbreviations and OCR misreadings that are no other word. */
+  /** OCR misreadings that are no other word, and the one-character abbreviation. */
   aliases: readonly string[];
 }
 
@@ -47,7 +47,7 @@ export const ERAS: readonly Era[] = [
     startDate: '1912-07-30',
     firstYear: 1912,
     maxEraYear: 50,
-    aliases: [],
+    aliases: ['大'],
   },
   {
     japaneseName: '明治',
@@ -56,7 +56,7 @@ export const ERAS: readonly Era[] = [
     startDate: '1868-10-23',
     firstYear: 1868,
     maxEraYear: 80,
-    aliases: [],
+    aliases: ['明'],
   },
 ];
 

@@ -1,24 +1,14 @@
+import { resolveDateParts, type ExtractedDate } from './dateParts';
+import { ENGLISH_NOTATIONS } from './englishNotations';
+import { JAPANESE_NOTATIONS, TRAILING_YEAR_NOTATIONS } from './japaneseNotations';
+import { matchNotationFamilies, type NotationMatch } from './notation';
 import {
-  resolveDateParts,
-  type DateNotation,
-  type DateParts,
-  type ExtractedDate,
-} from './dateParts';
-import {
-  DAY_FIRST_NOTATION,
-  MONTH_FIRST_NOTATION,
-  RANGE_START_NOTATION,
-  YEAR_FIRST_NOTATION,
-} from './englishNotations';
-import { JAPANESE_NOTATION, YEAR_RANGE_START_NOTATION } from './japaneseNotation';
-import {
-  COMPACT_NOTATION,
-  SEPARATED_NOTATION,
-  SPACED_NOTATION,
-  YEAR_LAST_NOTATION,
+  KANJI_SEPARATED_NOTATIONS,
+  YEAR_FIRST_NOTATIONS,
+  YEAR_LAST_NOTATIONS,
 } from './numericNotations';
 import { readRelativeDate } from './readRelativeDate';
-import { createShortYearNotation } from './shortYearNotation';
+import { matchShortYearDates } from './shortYearNotation';
 
 export interface DateMention {
   date: ExtractedDate;
@@ -26,60 +16,15 @@ export interface DateMention {
   endIndex: number;
 }
 
-interface NotationMatch {
-  /** Null for a refused match, which still hides the shorter matches inside it. */
-  parts: DateParts | null;
-  startIndex: number;
-  endIndex: number;
-}
-
-const NOTATIONS = [
-  JAPANESE_NOTATION,
-  YEAR_RANGE_START_NOTATION,
-  SEPARATED_NOTATION,
-  YEAR_LAST_NOTATION,
-  COMPACT_NOTATION,
-  SPACED_NOTATION,
-  MONTH_FIRST_NOTATION,
-  DAY_FIRST_NOTATION,
-  YEAR_FIRST_NOTATION,
-  RANGE_START_NOTATION,
+const FULL_YEAR_FAMILIES = [
+  JAPANESE_NOTATIONS,
+  TRAILING_YEAR_NOTATIONS,
+  YEAR_FIRST_NOTATIONS,
+  YEAR_LAST_NOTATIONS,
+  KANJI_SEPARATED_NOTATIONS,
+  ENGLISH_NOTATIONS,
 ];
-/** The furthest that the end of a hint lies from the start of its match. */
-const MAX_HINT_DISTANCE = 16;
-const CONTEXT_LENGTH = 32;
 const MAX_RELATIVE_DATE_DISTANCE = 160;
-
-/** Returns the first match of `notation` at or after `fromIndex`. */
-function findNextMatch(
-  text: string,
-  notation: DateNotation,
-  fromIndex: number,
-): RegExpExecArray | null {
-  const { hint, pattern } = notation;
-  hint.lastIndex = fromIndex;
-  if (!hint.test(text)) return null;
-  pattern.lastIndex = Math.max(fromIndex, hint.lastIndex - MAX_HINT_DISTANCE);
-  return pattern.exec(text);
-}
-
-function matchNotations(text: string, notations: readonly DateNotation[]): NotationMatch[] {
-  const matches: NotationMatch[] = [];
-  for (const notation of notations) {
-    let match = findNextMatch(text, notation, 0);
-    while (match) {
-      const startIndex = match.index;
-      const endIndex = startIndex + match[0].length;
-      const parts = notation.readParts(match.groups ?? {}, {
-        before: text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex),
-        after: text.slice(endIndex, endIndex + CONTEXT_LENGTH),
-      });
-      matches.push({ parts, startIndex, endIndex });
-      match = findNextMatch(text, notation, endIndex);
-    }
-  }
-  return matches;
-}
 
 /** Of overlapping matches, the first and then the longest stays. */
 function removeOverlaps(matches: readonly NotationMatch[]): NotationMatch[] {
@@ -94,13 +39,8 @@ function removeOverlaps(matches: readonly NotationMatch[]): NotationMatch[] {
 }
 
 function matchAllNotations(text: string): NotationMatch[] {
-  const fullYearMatches = removeOverlaps(matchNotations(text, NOTATIONS));
-  const pageYears = new Set(fullYearMatches.map(({ parts }) => parts?.year ?? NaN));
-  pageYears.delete(NaN);
-  // An unresolved short year may still be the end of a range, so it hides nothing.
-  const shortYearMatches = matchNotations(text, [createShortYearNotation(pageYears)]).filter(
-    ({ parts }) => parts !== null,
-  );
+  const fullYearMatches = removeOverlaps(matchNotationFamilies(text, FULL_YEAR_FAMILIES));
+  const shortYearMatches = matchShortYearDates(text, fullYearMatches);
   return shortYearMatches.length > 0
     ? removeOverlaps([...fullYearMatches, ...shortYearMatches])
     : fullYearMatches;

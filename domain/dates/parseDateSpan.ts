@@ -1,7 +1,7 @@
 import { mergeDateSpans, type DateSpan } from './dateParts';
 import { findDateMentions, type DateMention } from './findDateMentions';
 import { normalizePageText, removeJapaneseSpaces } from './normalizePageText';
-import { ERA_NAME, ERA_YEAR, SMALL_NUMBER, TIME_OF_DAY } from './patternParts';
+import { ERA_NAME, ERA_YEAR, SMALL_NUMBER, TIME_OF_DAY, WEEKDAY } from './patternParts';
 
 const ITEM_START = '(?<=^|[~、,・\\n]|から|より|to |(?:^|\\D)\\d{4} ?-|\\d{8} ?-|[RHS]\\d\\d?-) ?';
 const ITEM_END = `(?= ?(?:$|[~、\\n]|から|より|まで|頃|to |[-,・] ?(?:\\d{4}|${ERA_NAME})))`;
@@ -10,7 +10,6 @@ const BARE_YEAR = new RegExp(`${ITEM_START}(?:[12]\\d{3}|${ERA_NAME}${ERA_YEAR})
 const BARE_END_YEAR = /(年 ?~ ?\d\d?)$/;
 
 const ISO_TIME = 'T\\d\\d:\\d\\d(?::\\d\\d(?:\\.\\d{1,9})?)?(?:Z|[+-]\\d\\d:?\\d\\d)?';
-const WEEKDAY = '\\([月火水木金土日祝・]{1,3}\\)|[月火水木金土日]曜日?';
 const DURATION = `\\(${SMALL_NUMBER}(?:年|[ヶケかカ]月|日)間?\\)`;
 const ANNOTATION = new RegExp(`${ISO_TIME}|${TIME_OF_DAY}|${WEEKDAY}|${DURATION}`, 'g');
 const DATE_FRAGMENT =

@@ -23,19 +23,30 @@ export const WESTERN_YEAR = `(?:${ARABIC_YEAR}|(?<![二三四五六七八九十�
 
 const ERA_SPELLINGS = ERAS.flatMap((era) => [era.japaneseName, ...era.aliases]);
 const JAPANESE_ERA_NAMES = ERA_SPELLINGS.map((name) => Array.from(name).join('\\n?')).join('|');
-const ENGLISH_ERA_NAMES = ERAS.map((era) => era.englishName).join('|');
+/** These abbreviations end common words that precede a number: 最大, 説明. */
+const NOT_WITHIN_WORD = '(?!(?<=[一-龠])(?<!日)[大明](?![正治\\n]))';
+const ENGLISH_ERA_NAMES = ERAS.flatMap(({ englishName: name }) => [
+  name,
+  name.toUpperCase(),
+  name.toLowerCase(),
+]).join('|');
 const ERA_INITIALS = ERAS.map((era) => era.initial + era.initial.toLowerCase()).join('');
-/** Character class contents. */
-export const ERA_LAST_CHARACTERS = ERA_SPELLINGS.map((name) => name.slice(-1)).join('');
-export const ERA_NAME = `(?:${JAPANESE_ERA_NAMES}|(?<![A-Za-z])(?:${ENGLISH_ERA_NAMES}|[${ERA_INITIALS}]))`;
+const ERA_FIRST_KANJI = ERA_SPELLINGS.map((name) => name.charAt(0)).join('');
+/** Two character classes, because V8 scans for one of more than 16 ranges several times slower. */
+export const ERA_START = `(?:[${ERA_FIRST_KANJI}]|[${ERA_INITIALS}])`;
+export const ERA_NAME = `(?:${NOT_WITHIN_WORD}(?:${JAPANESE_ERA_NAMES})|(?<![A-Za-z])(?:${ENGLISH_ERA_NAMES}|[${ERA_INITIALS}]))`;
 
 /** 日 and the glyphs that OCR returns for it. */
 export const DAY_MARK = '[日目曰晶白旦]';
-export const LAST_DAY = '(?:末日?|晦日|みそか)';
-export const FIRST_DAY = '(?:朔日?|元日|元旦|初日)';
+export const LAST_DAY = '(?:末日?|大?晦日?|大?みそか|最終日)';
+export const FIRST_DAY = '(?:朔日?|ついたち|元日|元旦|初日)';
+
+export const WEEKDAY = '(?: ?\\([月火水木金土日祝・曜]{1,5}\\)|[月火水木金土日]曜日?)';
+/** Needs the `i` flag. */
+export const DATE_LABEL = '(?:日[付時]?|期限|期間|受付|date) ?:? ?';
 
 /** 10:20, 10:20:30, 午後4時, 十二時三十四分 or 正午. */
-export const TIME_OF_DAY = `(?:(?:午前|午後)?(?:\\d{1,2}:\\d\\d(?::\\d\\d)?|${SMALL_NUMBER}時(?:${SMALL_NUMBER}分|半)?(?:${SMALL_NUMBER}秒)?)|正午)`;
+export const TIME_OF_DAY = `(?:(?:午前|午後|朝|夜)?(?:\\d{1,2}:\\d\\d(?::\\d\\d)?|${SMALL_NUMBER}時(?:${SMALL_NUMBER}分|半)?(?:${SMALL_NUMBER}秒)?)|正午|午前|午後|朝|夜)`;
 
 /** What makes the number before it a quantity, a room or a lot rather than part of a date. */
 export const COUNTER =

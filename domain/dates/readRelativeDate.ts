@@ -1,8 +1,17 @@
 import { getDaysInMonth } from './calendarDate';
-import type { DateParts, MatchGroups } from './dateParts';
+import type { DateParts } from './dateParts';
 import { convertEraYear } from './eras';
+import type { MatchGroups } from './notation';
 import { parseNumeral } from './numerals';
-import { COUNTER, DAY_MARK, GAP, LAST_DAY, SMALL_NUMBER, TIME_OF_DAY } from './patternParts';
+import {
+  COUNTER,
+  DAY_MARK,
+  GAP,
+  LAST_DAY,
+  SMALL_NUMBER,
+  TIME_OF_DAY,
+  WEEKDAY,
+} from './patternParts';
 
 export interface RelativeDate {
   parts: DateParts;
@@ -11,20 +20,21 @@ export interface RelativeDate {
   endOffset: number;
 }
 
-const WEEKDAY = '(?: ?\\([^()\\n]{1,6}\\)|[月火水木金土日]曜日?)';
-const START_SUFFIX = `分?${WEEKDAY}?(?:[ の]?${TIME_OF_DAY})?`;
+const SHORT_NOTE = ' ?\\([^()\\n]{1,6}\\)';
+const START_SUFFIX = `(?:分|[上中下初]旬)?(?:、?${WEEKDAY}|${SHORT_NOTE})?(?:[ の]?${TIME_OF_DAY})?`;
 /** 一, ー, て, へ and an ellipsis are OCR's readings of 〜. */
 const MISREAD_TILDE = '(?:[一ーてへ]|\\.{2,3})(?=[ \\n]?[\\d同翌])';
-const RANGE_WORD = `(?:[~\\-→]|から、?|より、?|ヨリ|乃至|ないし|\\(?至\\)?る?:?|終期:?|to|${MISREAD_TILDE})`;
-const LIST_WORD = '(?<listWord>[、,・と]|及び|および|並びに|又は|または)';
+const RANGE_WORD = `(?:[~\\-→⇒]|から、?|以降(?=.{2,8}まで)|より、?|ヨリ|乃至|ないし|\\(?至\\)?る?:?|終期:?|to|through|until|${MISREAD_TILDE})`;
+const LIST_WORD = '(?<listWord>[、,・とか]|及び|および|並びに|又は|または)';
 const CONNECTOR = `${START_SUFFIX}${GAP}(?:${RANGE_WORD}|${LIST_WORD})${GAP}`;
 
-const RELATIVE_YEAR = '(?<relativeYear>[同仝]年|翌々?年)の?';
+const RELATIVE_YEAR = '(?<relativeYear>[同仝]年|翌々?年|翌(?=\\d\\d?月))の?';
 const YEAR = `(?:${RELATIVE_YEAR}|[同仝]?(?<shortYear>${SMALL_NUMBER})年(?<fiscalMark>度)?|同)`;
 const MONTH = `(?:(?<month>${SMALL_NUMBER})月|(?<relativeMonth>[同仝翌]月))`;
 const DAY = `(?:(?<day>${SMALL_NUMBER})${DAY_MARK}|(?<lastDay>${LAST_DAY}))`;
+const END_START = `(?:${SMALL_NUMBER}|[同仝翌末晦])`;
 const JAPANESE_END = new RegExp(
-  `^(?<gap>${CONNECTOR})(?=${SMALL_NUMBER}|[同仝翌末晦])${YEAR}?${GAP}${MONTH}?${GAP}${DAY}?`,
+  `^(?<gap>${CONNECTOR})(?=${END_START})${YEAR}?${GAP}${MONTH}?${GAP}(?:の?${DAY})?`,
 );
 
 const NUMERIC_END = new RegExp(
@@ -36,13 +46,14 @@ const BACK_REFERENCE = new RegExp(
   `^(?<gap>[^年月]*?(?=[同仝])|[^年月。\\n]*?(?=翌年))(?:${RELATIVE_YEAR}|(?=[同仝]月))${MONTH}${DAY}?`,
 );
 
+/** Few dates are followed by a relative one, and the hints skip the slow patterns for the rest. */
+const RANGE_END_HINT = new RegExp(`^${CONNECTOR}${END_START}`);
 const BACK_REFERENCE_HINT = /[同仝翌][年月]/;
 
-const RANGE_END_PATTERNS = [NUMERIC_END, JAPANESE_END];
-const ALL_PATTERNS = [...RANGE_END_PATTERNS, BACK_REFERENCE];
-
-const DURATION_SUFFIX = /^(?:間|以内|以上|後|前|分の|を経過|が経過|経過|ごと|毎|あたり|の間に限)/;
-const YEAR_OFFSETS: Readonly<Record<string, number>> = { 翌年: 1, 翌々年: 2 };
+const DURATION_SUFFIX =
+  /^(?:間(?![に近])|以内|以上|後|前|分の|を経過|が経過|経過|ごと|毎|あたり|の間に限)/;
+const DAMAGED_DAY = /^(?:\d|.{0,2}日)/;
+const YEAR_OFFSETS: Readonly<Record<string, number>> = { 翌: 1, 翌年: 1, 翌々年: 2 };
 
 function readShortYear(numeral: string, anchor: DateParts): number {
   const shortYear = parseNumeral(numeral);
@@ -109,19 +120,23 @@ function alignNumericGroups(groups: MatchGroups, anchor: DateParts): MatchGroups
   return { ...groups, shortYear: groups.month, month: groups.day, day: undefined };
 }
 
+function readMatch(pattern: RegExp, anchor: DateParts, textAfter: string): RelativeDate | null {
+  const match = pattern.exec(textAfter);
+  if (!match?.groups) return null;
+  const groups = pattern === NUMERIC_END ? alignNumericGroups(match.groups, anchor) : match.groups;
+  const parts = groups && completeParts(groups, anchor);
+  const endOffset = match[0].trimEnd().length;
+  const remainder = textAfter.slice(endOffset);
+  if (!parts || DURATION_SUFFIX.test(remainder)) return null;
+  if (parts.day === undefined && DAMAGED_DAY.test(remainder)) return null;
+  return { parts, startOffset: groups.gap?.length ?? 0, endOffset };
+}
+
 /** Reads a date at the start of `textAfter` that omits what it shares with `anchor`. */
 export function readRelativeDate(anchor: DateParts, textAfter: string): RelativeDate | null {
-  for (const pattern of BACK_REFERENCE_HINT.test(textAfter) ? ALL_PATTERNS : RANGE_END_PATTERNS) {
-    const match = pattern.exec(textAfter);
-    if (!match?.groups) continue;
-    const endOffset = match[0].trimEnd().length;
-    const remainder = textAfter.slice(endOffset);
-    const groups =
-      pattern === NUMERIC_END ? alignNumericGroups(match.groups, anchor) : match.groups;
-    const parts = groups && completeParts(groups, anchor);
-    if (!parts || DURATION_SUFFIX.test(remainder)) continue;
-    const hasDamagedTail = parts.day === undefined && /^(?:\d|.{0,2}日)/.test(remainder);
-    if (!hasDamagedTail) return { parts, startOffset: groups.gap?.length ?? 0, endOffset };
-  }
-  return null;
+  const rangeEnd = RANGE_END_HINT.test(textAfter)
+    ? (readMatch(NUMERIC_END, anchor, textAfter) ?? readMatch(JAPANESE_END, anchor, textAfter))
+    : null;
+  if (rangeEnd) return rangeEnd;
+  return BACK_REFERENCE_HINT.test(textAfter) ? readMatch(BACK_REFERENCE, anchor, textAfter) : null;
 }

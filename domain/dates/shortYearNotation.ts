@@ -1,57 +1,83 @@
-import type { DateNotation, DateParts, MatchContext, MatchGroups } from './dateParts';
+import type { DateParts } from './dateParts';
 import { convertEraYear, ERAS } from './eras';
+import {
+  matchNotationFamilies,
+  type MatchContext,
+  type MatchGroups,
+  type NotationMatch,
+} from './notation';
+import { DATE_LABEL, WEEKDAY } from './patternParts';
+import { expandWesternYear } from './readYear';
+
+/** Whether the rest of the page supports reading a short year as `year`. */
+type YearFilter = (year: number) => boolean;
 
 const NEARBY_YEAR_OFFSETS = [-2, -1, 0, 1, 2];
-/** Below 10 is as likely Reiwa. From 28 to 31 is likelier late Heisei than a future year. */
-const UNANCHORED_YEAR = /^(?:1\d|2[0-7])$/;
 
 const SHORT_YEAR = "(?<![\\dA-Za-z]|\\d[/.,-]|[築第約])(?<apostrophe>['’])?(?<year>\\d\\d?)";
 const JAPANESE_DATE = '年(?<month>\\d\\d?)月(?<day>\\d\\d?)日(?!間)';
 const NUMERIC_DATE =
   '(?<separator>[/.])(?<numericMonth>\\d\\d?)\\k<separator>(?<numericDay>\\d\\d?)(?!\\d|[/.]\\d)';
 const HINT = /[年/.](?<!\d{3}.|[成和A-Z]\d\d?.)\d\d?[月/.]\d/g;
-const PATTERN = new RegExp(`${SHORT_YEAR}(?:${JAPANESE_DATE}|${NUMERIC_DATE})`, 'g');
+const PATTERN = new RegExp(`${SHORT_YEAR}(?:${JAPANESE_DATE}|${NUMERIC_DATE})`, 'y');
 
-const DATE_LABEL = /(?:日付?|日時|期限|期間|受付) ?:? ?$/;
-const TIME_OR_WEEKDAY = /^ ?(?:\d\d?:\d\d|\([月火水木金土日]\))/;
+const ENDS_WITH_DATE_LABEL = new RegExp(`${DATE_LABEL}$`, 'i');
+const TIME_OR_WEEKDAY = new RegExp(`^(?: ?\\d\\d?:\\d\\d|${WEEKDAY})`);
+const YEAR_IN_NUMBER = /(?<!\d)20\d\d/g;
+
+/**
+ * Supports the years near those of `fullYearMatches`. A page without a full date supports only a year that
+ * it prints exactly, as slip numbers often do: No. 2021-114.
+ */
+function createYearFilter(text: string, fullYearMatches: readonly NotationMatch[]): YearFilter {
+  const fullDateYears = new Set(fullYearMatches.map(({ parts }) => parts?.year ?? NaN));
+  fullDateYears.delete(NaN);
+  if (fullDateYears.size > 0) {
+    return (year) => NEARBY_YEAR_OFFSETS.some((offset) => fullDateYears.has(year + offset));
+  }
+  const printedYears = new Set(text.match(YEAR_IN_NUMBER));
+  return (year) => printedYears.has(String(year));
+}
 
 function listReadings(shortYear: number): DateParts[] {
   const eraReadings = ERAS.map((era) => ({ era, year: convertEraYear(era, shortYear) }));
   return [{ year: 2000 + shortYear }, { year: 1900 + shortYear }, ...eraReadings];
 }
 
-function readYear(groups: MatchGroups, pageYears: ReadonlySet<number>): DateParts | null {
+function readShortYear(groups: MatchGroups, isSupported: YearFilter): DateParts | null {
   const shortYear = Number(groups.year);
-  if (groups.apostrophe) return { year: shortYear + (shortYear < 50 ? 2000 : 1900) };
-  if (pageYears.size === 0) {
-    // Tills and slip printers write a zero-padded Western yy/mm/dd.
-    const isZeroPadded = `${groups.numericMonth}${groups.numericDay}`.length === 4;
-    const isPrinted = groups.separator === '/' && isZeroPadded;
-    return isPrinted && UNANCHORED_YEAR.test(groups.year ?? '') ? { year: 2000 + shortYear } : null;
-  }
+  if (groups.apostrophe) return { year: expandWesternYear(shortYear) };
   const [reading, ...otherReadings] = listReadings(shortYear).filter(({ year }) =>
-    NEARBY_YEAR_OFFSETS.some((offset) => pageYears.has(year + offset)),
+    isSupported(year),
   );
   return reading && otherReadings.every(({ year }) => year === reading.year) ? reading : null;
 }
 
 function isMarkedAsDate(groups: MatchGroups, { before, after }: MatchContext): boolean {
   if (groups.month ?? groups.apostrophe) return true;
-  return DATE_LABEL.test(before) || TIME_OR_WEEKDAY.test(after);
+  return ENDS_WITH_DATE_LABEL.test(before) || TIME_OR_WEEKDAY.test(after);
 }
 
 /**
- * 納品日 21/01/14 and 30年4月1日, whose year could be Western or of any era. The reading near
- * `pageYears`, the years that the page writes in full, is taken if there is exactly one.
+ * 納品日 21/01/14 and 30年4月1日, whose year could be Western or of any era. A reading is taken
+ * only if it is the one that the rest of the page supports.
  */
-export function createShortYearNotation(pageYears: ReadonlySet<number>): DateNotation {
-  return {
-    hint: HINT,
-    pattern: PATTERN,
-    readParts: (groups, context) => {
-      const yearParts = isMarkedAsDate(groups, context) ? readYear(groups, pageYears) : null;
-      const month = Number(groups.month ?? groups.numericMonth);
-      return yearParts && { ...yearParts, month, day: Number(groups.day ?? groups.numericDay) };
-    },
+export function matchShortYearDates(
+  text: string,
+  fullYearMatches: readonly NotationMatch[],
+): NotationMatch[] {
+  if (text.search(HINT) < 0) return [];
+  const isSupported = createYearFilter(text, fullYearMatches);
+  const readParts = (groups: MatchGroups, context: MatchContext): DateParts | null => {
+    const yearParts = isMarkedAsDate(groups, context) ? readShortYear(groups, isSupported) : null;
+    const month = Number(groups.month ?? groups.numericMonth);
+    return yearParts && { ...yearParts, month, day: Number(groups.day ?? groups.numericDay) };
   };
+  const family = {
+    hint: HINT,
+    maxHintOffset: "'21".length,
+    notations: [{ pattern: PATTERN, readParts }],
+  };
+  // An unresolved short year may still be the end of a range, so it hides nothing.
+  return matchNotationFamilies(text, [family]).filter(({ parts }) => parts !== null);
 }

@@ -17,7 +17,8 @@ export function removePlaceholder(cell: string): string {
 
 /** A row such as `合計, 12箱`, or a footnote that is alone in its row. */
 export function isSummaryRow(cells: readonly string[]): boolean {
-  const [firstValue = '', ...otherValues] = cells.filter(Boolean);
-  if (otherValues.length === 0 && FOOTNOTE_PATTERN.test(firstValue)) return true;
-  return TOTAL_PATTERN.test(firstValue) && otherValues.every((cell) => QUANTITY_PATTERN.test(cell));
+  const values = cells.filter(Boolean);
+  const [word, ...otherWords] = values.filter((cell) => !QUANTITY_PATTERN.test(cell));
+  if (word === undefined || otherWords.length > 0) return false;
+  return TOTAL_PATTERN.test(word) || (values.length === 1 && FOOTNOTE_PATTERN.test(word));
 }

@@ -63,7 +63,7 @@ const PARENTHESIS_PATTERN = /\([^()]*\)/g;
 /** Under these, 開始 and 年度 describe how long a box is kept and not its documents. */
 const RETENTION_HEADER_PATTERN = /(?:保存|保管)(?:期|年)|廃棄/;
 
-function normalizeHeader(header: string): string {
+export function normalizeHeader(header: string): string {
   return normalizeSearchText(header).replace(HEADER_DECORATION_PATTERN, '');
 }
 
@@ -130,6 +130,6 @@ export function suggestTargets(headers: readonly string[]): ColumnTarget[] {
   // An office's own status column, with values such as 保管中, has no reason column beside it.
   const hasReasonColumn = targets.includes('undecidedReason');
   return targets.map((target, columnIndex) =>
-    hasReasonColumn && headers[columnIndex]?.toLowerCase() === 'status' ? 'status' : target,
+    hasReasonColumn && normalizeHeader(headers[columnIndex] ?? '') === 'status' ? 'status' : target,
   );
 }

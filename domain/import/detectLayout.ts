@@ -1,6 +1,6 @@
 import { EXPORT_COLUMNS } from '@/domain/export/exportTable';
 
-import { SUBHEADER_SEPARATOR, suggestTargets } from './columnTargets';
+import { normalizeHeader, SUBHEADER_SEPARATOR, suggestTargets } from './columnTargets';
 import type { LedgerSheet, SheetLayout } from './ledgerTypes';
 
 export const NO_HEADER_INDEX = -1;
@@ -36,10 +36,17 @@ function combineHeaderRows(upperRow: readonly string[], lowerRow: readonly strin
   });
 }
 
+/** The row at `rowIndex`, then the nearest non-empty row above it. */
+export function listHeaderRows({ rows }: LedgerSheet, rowIndex: number): string[][] {
+  const nonEmptyRows = rows.slice(0, rowIndex + 1).filter((row) => row.length > 0);
+  return nonEmptyRows.slice(-2).reverse();
+}
+
 /** The headers that end in a row: that row alone, or together with the one above. */
-function readHeaders({ rows }: LedgerSheet, rowIndex: number): string[] {
-  const lowerRow = (rows[rowIndex] ?? []).map(flattenHeader);
-  const upperRow = (rows[rowIndex - 1] ?? []).map(flattenHeader);
+function readHeaders(sheet: LedgerSheet, rowIndex: number): string[] {
+  const [lowerRow = [], upperRow = []] = listHeaderRows(sheet, rowIndex).map((row) =>
+    row.map(flattenHeader),
+  );
   const combinedRow = combineHeaderRows(upperRow, lowerRow);
   // Cells merged over both rows repeat in the lower one.
   const hasMergedCells = lowerRow.some((cell, index) => cell !== '' && cell === upperRow[index]);
@@ -99,9 +106,9 @@ export function findLedgerSheet(sheets: readonly [LedgerSheet, ...LedgerSheet[]]
 
 /** `updatedAt` is not required, because the file of rejected rows leaves it out. */
 function hasExportHeaders(headers: readonly string[]): boolean {
-  const lowercaseHeaders = new Set(headers.map((header) => header.toLowerCase()));
+  const normalizedHeaders = new Set(headers.map(normalizeHeader));
   return EXPORT_COLUMNS.every(
-    (column) => column === 'updatedAt' || lowercaseHeaders.has(column.toLowerCase()),
+    (column) => column === 'updatedAt' || normalizedHeaders.has(normalizeHeader(column)),
   );
 }
 

@@ -1,5 +1,6 @@
 import { isDitto, isSummaryRow } from './cellMarks';
 import { isContentTarget } from './columnTargets';
+import { listHeaderRows } from './detectLayout';
 import type { LedgerRow, LedgerSheet, SheetLayout } from './ledgerTypes';
 import { getCell } from './sheetLayout';
 
@@ -30,7 +31,7 @@ export function hasLocation(layout: SheetLayout, cells: readonly string[]): bool
 /** The rows below the header that describe containers. A ditto mark with no row above remains. */
 export function readDataRows(sheet: LedgerSheet, layout: SheetLayout): DataRows {
   const { headerRowIndex, columns, isOwnExport } = layout;
-  const headerRows = sheet.rows.slice(Math.max(0, headerRowIndex - 1), headerRowIndex + 1);
+  const headerRows = listHeaderRows(sheet, headerRowIndex);
   const dataRows: DataRows = { rows: [], skippedRowNumbers: [] };
   let cellsAbove: readonly string[] = [];
 

@@ -31,5 +31,5 @@ export function readTextFile(bytes: Uint8Array): string[][] {
   if (quoteError) {
     throw new LedgerFileError('brokenQuotes', { rowNumber: (quoteError.row ?? 0) + 1 });
   }
-  return data.map((row) => row.map(removeFormulaGuard));
+  return data.map((row) => row.map((cell) => removeFormulaGuard(cell.trim())));
 }

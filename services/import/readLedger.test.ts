@@ -217,6 +217,25 @@ describe('row errors', () => {
 });
 
 describe('mapping', () => {
+  it('reads a two-row header with an empty row inside', async () => {
+    const { values } = await readEntry('件名,保管場所,\n,,\n,倉庫,棚\n契約,本社,3');
+
+    expect(values).toMatchObject({ title: '契約', site: '本社', shelf: '3' });
+  });
+
+  it('skips a total whose count comes first', async () => {
+    expect(await readEntries('件名,箱番号,保管場所\n契約,1,倉庫\n1箱,小計,')).toHaveLength(1);
+  });
+
+  it("recognises the app's own columns when they are written as words", async () => {
+    const header =
+      'Label No,Title,Doc Type,Property Name,Year From,Year To,Site,Shelf,Position,Status,Undecided Reason,Inventory';
+
+    const { lineTexts } = await readEntry(`${header}\nD-000001,,,,,,倉庫,,,confirmed,,甲 / 乙`);
+
+    expect(lineTexts).toEqual(['甲', '乙']);
+  });
+
   it('keeps a row whose heading merely starts like a total', async () => {
     expect(await readEntries('件名,保管場所\n合計残高試算表,倉庫\n計画書,倉庫')).toHaveLength(2);
   });

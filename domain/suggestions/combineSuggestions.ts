@@ -1,5 +1,6 @@
 import { groupItemsBy } from '@/domain/collections';
 import { mergeDateSpans } from '@/domain/dates/dateParts';
+import { memoizeByText } from '@/domain/memoizeByText';
 
 import { analyzePage } from './analyzePage';
 import { buildInventoryLines } from './buildInventoryLines';
@@ -15,6 +16,10 @@ export interface CombinedSuggestions {
   yearTo: string | null;
   inventoryLines: string[];
 }
+
+const MAX_CACHED_PAGE_COUNT = 500;
+/** Each new photo combines all the earlier ones again. */
+const analyzeCachedPage = memoizeByText(analyzePage, MAX_CACHED_PAGE_COUNT);
 
 /** Returns the distinct non-empty `values` by count, then by first appearance. */
 function rankBySupport(values: readonly string[]): string[] {
@@ -43,7 +48,7 @@ export function combineSuggestions(
   pageTexts: readonly string[],
   knownPropertyNames: readonly string[],
 ): CombinedSuggestions {
-  const pages = pageTexts.map(analyzePage);
+  const pages = pageTexts.map((text) => analyzeCachedPage(text));
   const span = mergeDateSpans(pages.flatMap((page) => page.span ?? []));
   const titles = unifySpellings(pages.map((page) => page.title));
 

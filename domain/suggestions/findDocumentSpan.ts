@@ -1,6 +1,8 @@
 import { mergeDateSpans, type DateSpan } from '@/domain/dates/dateParts';
 import { findDateMentions, type DateMention } from '@/domain/dates/findDateMentions';
 
+import { findAllMatches } from './findAllMatches';
+
 /** A date with the text between it and its neighbours. */
 interface DateContext {
   mention: DateMention;
@@ -17,7 +19,10 @@ const MAX_HEADER_DISTANCE = 4;
 
 const BIRTH_LABEL = /(?<!発)生年月日?|誕生日|出生|birth|\bD\.?O\.?B\b/i;
 const BIRTH_SUFFIX = /^\)?(?:生(?![活命産徒協]|[じずす])|出生| ?\(?満?\d{1,3}[歳才])/;
-const DATE_LABEL = /年月日|[一-龠]日|日付|期間|期限|現在|\bdate\b/gi;
+const DATE_LABEL = new RegExp(
+  `(?:date of )?(?:${BIRTH_LABEL.source})(?: ?date|年月日|日)?|年月日|[一-龠]日|日付|期間|期限|現在|\\bdate\\b`,
+  'gi',
+);
 const BLANK_DATE = /(?<!生)年月日|不詳|不明/;
 
 const LAW_KIND = '(?:法律|政令|省令|府令|勅令|告示|条例|規則|訓令|通達|布告)';
@@ -48,9 +53,8 @@ function buildContexts(text: string, mentions: readonly DateMention[]): DateCont
 }
 
 function listDateLabels(text: string): ('birth' | 'other')[] {
-  const markedText = text.replace(new RegExp(BIRTH_LABEL, 'gi'), '|誕日|');
-  return Array.from(markedText.matchAll(DATE_LABEL), ([label]) =>
-    label === '誕日' ? 'birth' : 'other',
+  return findAllMatches(text, DATE_LABEL).map(([label]) =>
+    BIRTH_LABEL.test(label) ? 'birth' : 'other',
   );
 }
 

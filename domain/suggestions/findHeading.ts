@@ -1,6 +1,6 @@
-import { hasBuildingWord } from './nameWording';
 import { getHeadingStem, hasHeadingEnding, hasKnownType } from './classifyDocument';
 import { cleanHeading } from './cleanHeading';
+import { hasBuildingWord } from './nameWording';
 import type { PageLine } from './splitPageLines';
 import { HEADING_SUBJECTS, NON_HEADINGS } from './vocabulary/documentTypes';
 import { buildAlternation } from './vocabulary/wordList';
@@ -120,7 +120,8 @@ export function findHeading(lines: readonly PageLine[]): string {
     const positionScore =
       Math.min(index, MAX_PENALIZED_LINE_COUNT) * SCORES.perLine +
       (hasBodyStarted && index > LAST_LETTERHEAD_INDEX ? SCORES.afterBodyText : 0);
-    const candidate = readCandidate(line);
+    const maxScore = SCORES.knownType + (line.isLetterSpaced ? SCORES.letterSpaced : 0);
+    const candidate = maxScore + positionScore > best.score ? readCandidate(line) : null;
     if (candidate && candidate.score + positionScore > best.score) {
       best = {
         heading: joinWrappedHeading(candidate.heading, line, lines[index - 1]),

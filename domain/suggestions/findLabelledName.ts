@@ -1,35 +1,44 @@
 import { removeJapaneseSpaces } from '@/domain/dates/normalizePageText';
 
-import {
-  continuesName,
-  cutAtNameEnd,
-  findNameRuns,
-  isCompanyName,
-  type NameMatch,
-} from './nameBoundaries';
-import { hasBuildingWord, isNameLike, isSpecificName } from './nameWording';
-import { ADDRESS } from './nameContext';
+import { isCompanyName } from './companyNames';
+import { findAllMatches } from './findAllMatches';
+import { canContinueName, cutAtNameEnd, findNameRuns, type NameMatch } from './nameBoundaries';
+import { ADDRESS, getLineContext, isTradeName } from './nameContext';
+import { endsWithCommonNoun, hasBuildingWord, isNameLike, isSpecificName } from './nameWording';
+import { UNIT } from './patternParts';
 import type { PageLine } from './splitPageLines';
-import { PROPERTY_LABELS } from './vocabulary/properties';
+import { NAME_LABELS, PROPERTY_LABEL_PREFIXES, PROPERTY_LABELS } from './vocabulary/propertyLabels';
 import { buildAlternation } from './vocabulary/wordList';
 
+export interface LabelledName extends NameMatch {
+  lineIndex: number;
+  /** False for a label such as 名称, which may also name something else. */
+  hasPropertyLabel: boolean;
+}
+
 const LABEL_START = '(?:^|[ (【[|・.)、■●○])';
-const LABEL_PREFIX = '(?:対象|賃貸|管理|入居|申込|[ご御]?契約)?';
+const LABEL_PREFIX = `${buildAlternation(PROPERTY_LABEL_PREFIXES)}{0,2}`;
 /** 物件名等, 物件名・号室 and 物件名(フリガナ). */
-const LABEL_SUFFIX = '(?:等|[・/][^ :]{2,5}(?![^ :]))?(?:\\([^()]{1,10}\\))?[】\\]]?';
-const JAPANESE_LABEL = `${LABEL_PREFIX}${buildAlternation(PROPERTY_LABELS)}${LABEL_SUFFIX}`;
+const LABEL_SUFFIX = '(?:等|(?:[・/]|及び)[^ :]{2,5}(?![^ :]))?(?:\\([^()]{1,10}\\))?[】\\])]?';
 const ENGLISH_LABEL = '(?:Property|Building|Premises)(?: Name)?(?= ?:)';
-const PROPERTY_LABEL = new RegExp(
-  `${LABEL_START}(?:${JAPANESE_LABEL}|${ENGLISH_LABEL})[ :;|・]*`,
-  'i',
+const PROPERTY_LABEL = `(?<propertyLabel>${buildAlternation(PROPERTY_LABELS)}|${ENGLISH_LABEL})`;
+const NAME_LABEL = `${buildAlternation(NAME_LABELS)}(?![一-龠ぁ-ん])`;
+const LABEL = new RegExp(
+  `${LABEL_START}${LABEL_PREFIX}(?:${PROPERTY_LABEL}|${NAME_LABEL})${LABEL_SUFFIX}`,
+  'gi',
 );
 
 const PRONUNCIATION_LABEL = /フリガナ|ふりがな|カナ/;
-const VALUE_OPENING = /^(?:\(仮称\)|[「『|]) ?/;
-const VALUE_CLOSING = /[(「」』、。,:|/]/;
+const VALUE_OPENING = /^[ :;|・]*(?:\(仮称\)|[「『])? ?/;
+const VALUE_CLOSING = /[(【[「」』、。,:|/]|・$/;
 const NON_NAME = /^(?:なし|無し|余白|同上|未定|不明|空欄|[はをがのに]|別紙|上記|下記|[-ー_]+$)/;
 /** The label of the next field, where a value was left blank or stands on another line. */
-const NEXT_LABEL = /(?:[者名日額料費号主人地所別数容考態況分]|期間|面積|間取り?)$/;
+const NEXT_LABEL = /(?:[者名日額料費号主人地所別数容考態況分]|[機室枠]番|期間|面積|間取り?)$/;
+/** A line with these after the label has its own value, so the next line is another field. */
+const OWN_VALUE = /\d|余白|なし|。/;
+/** How far past a value the numbers of an address may begin. */
+const ADDRESS_LOOKAHEAD = 6;
+const STARTS_WITH_UNIT = new RegExp(`^${UNIT}`);
 
 /** Joins the space-separated fields of `text` for as long as they belong to one name. */
 function joinNameFields(text: string): string {
@@ -38,8 +47,9 @@ function joinNameFields(text: string): string {
   for (const field of otherFields) {
     const isLatinName = /^[A-Za-z][ -~]*$/.test(name) && !/^\d/.test(field);
     const isStrayCharacter = /^[^!-~]$/.test(field);
+    if (hasBuildingWord(name) && NEXT_LABEL.test(field) && !hasBuildingWord(field)) break;
     const completesName = !hasBuildingWord(name) && hasBuildingWord(name + field);
-    if (!continuesName(name, field) && !isLatinName && !isStrayCharacter && !completesName) break;
+    if (!canContinueName(name, field) && !isLatinName && !isStrayCharacter && !completesName) break;
     name += ` ${field}`;
   }
   return name;
@@ -51,7 +61,7 @@ function readValue(value: string): NameMatch | null {
   const name = removeJapaneseSpaces(spacedName);
   const match = { name, before: '', after: text.slice(spacedName.length) };
   if (!isSpecificName(name) || isCompanyName(match)) return null;
-  if (ADDRESS.test(text.slice(0, spacedName.length + 6))) return null;
+  if (ADDRESS.test(text.slice(0, spacedName.length + ADDRESS_LOOKAHEAD))) return null;
   return isNameLike(name) || !(NON_NAME.test(name) || NEXT_LABEL.test(name)) ? match : null;
 }
 
@@ -62,21 +72,42 @@ function readCell(rowText: string, column: number): NameMatch | null {
   return findNameRuns(rowText).find(({ name }) => isNameLike(name)) ?? cellMatch;
 }
 
+/** After a label such as 名称, the value itself has to look like a building. */
+function isBuildingValue({ name, after }: NameMatch): boolean {
+  return STARTS_WITH_UNIT.test(after) || (isNameLike(name) && !endsWithCommonNoun(name));
+}
+
+function readLabel(
+  label: RegExpExecArray,
+  lines: readonly PageLine[],
+  lineIndex: number,
+): LabelledName | null {
+  if (PRONUNCIATION_LABEL.test(label[0])) return null;
+  const hasPropertyLabel = label.groups?.propertyLabel !== undefined;
+  const valueIndex = label.index + label[0].length;
+  const value = label.input.slice(valueIndex);
+  const match = readValue(value);
+  if (!hasPropertyLabel) {
+    const context = getLineContext(lines, lineIndex);
+    const before = label.input.slice(0, valueIndex);
+    const isProperty =
+      match && isBuildingValue(match) && !isTradeName({ ...match, before }, context);
+    return isProperty ? { ...match, lineIndex, hasPropertyLabel } : null;
+  }
+  if (match) return { ...match, lineIndex, hasPropertyLabel };
+  if (OWN_VALUE.test(value)) return null;
+
+  const column = label.input.slice(0, label.index + 1).split(' ').length - 1;
+  const cellMatch = readCell(lines[lineIndex + 1]?.text ?? '', column);
+  return cellMatch && { ...cellMatch, lineIndex: lineIndex + 1, hasPropertyLabel };
+}
+
 /** Reads the value of a label such as 物件名 in line `lineIndex`: beside the label, or below it. */
 export function findLabelledName(
   lines: readonly PageLine[],
   lineIndex: number,
-): (NameMatch & { lineIndex: number }) | null {
-  const text = lines[lineIndex]?.text ?? '';
-  const label = PROPERTY_LABEL.exec(text);
-  if (!label || PRONUNCIATION_LABEL.test(label[0])) return null;
-
-  const value = text.slice(label.index + label[0].length);
-  const sameLineMatch = readValue(value);
-  if (sameLineMatch) return { ...sameLineMatch, lineIndex };
-  if (/\d|余白|なし|。/.test(value)) return null;
-
-  const column = text.slice(0, label.index + 1).split(' ').length - 1;
-  const cellMatch = readCell(lines[lineIndex + 1]?.text ?? '', column);
-  return cellMatch && { ...cellMatch, lineIndex: lineIndex + 1 };
+): LabelledName | null {
+  const labels = findAllMatches(lines[lineIndex]?.text ?? '', LABEL);
+  const label = labels.find(({ groups }) => groups?.propertyLabel) ?? labels.pop();
+  return label ? readLabel(label, lines, lineIndex) : null;
 }

@@ -2,17 +2,17 @@ import { parseNumeral } from '@/domain/dates/numerals';
 
 import type { PropertyMatch } from './findProperty';
 import { ADDRESS } from './nameContext';
+import { KANJI_NUMERAL, WING } from './patternParts';
 import type { PageLine } from './splitPageLines';
 
-const WING = '(?<wing>(?:[A-Z東西南北]|\\d{1,2}号?)棟)';
-const ROOM_NUMBER = '(?<room>[A-Z]?-?\\d{1,4}|[〇一二三四五六七八九十百]{1,5}|[A-Z])';
+const ROOM_NUMBER = `(?<room>[A-Z]?-?\\d{1,4}|${KANJI_NUMERAL}{1,5}|[A-Z])`;
 const END_OF_NUMBER = '(?![\\dA-Za-z,./円年月-])';
 /** Straight after the name, three digits are a room even without 号室. */
 const UNIT_AFTER_NAME = new RegExp(
-  `^[ (」]{0,2}${WING}? ?(?:\\d{1,2}階 ?(?=\\d))?(?:第?${ROOM_NUMBER}(?: ?号(?![棟館])|(?<=\\d{3})(?<!(?:19|20)\\d\\d)${END_OF_NUMBER})|(?<floor>(?:地下|B)?\\d{1,2})(?:階(?!建)|F))?`,
+  `^[ (」#]{0,2}(?<wing>${WING})? ?(?:\\d{1,2}階 ?(?=\\d))?(?:第?${ROOM_NUMBER}(?: ?号(?![棟館])|(?<=\\d{3})(?<!(?:19|20)\\d\\d)${END_OF_NUMBER})|(?<floor>(?:地下|B)?\\d{1,2})(?:階(?!建)|F))?`,
 );
 const LABELLED_ROOM = new RegExp(
-  `(?:部屋番号|住戸番号|室番号|(?<![\\d〇一二三四五六七八九十] ?)号室|部屋No\\.?|Room(?: No\\.?)?|Unit)[ :]{0,3}${ROOM_NUMBER}${END_OF_NUMBER}`,
+  `(?:部屋番号|住戸番号|室番号|(?<!(?:\\d|${KANJI_NUMERAL}) ?)号室|部屋No\\.?|Room(?: No\\.?)?|Unit)[ :]{0,3}${ROOM_NUMBER}${END_OF_NUMBER}`,
 );
 const ANY_ROOM = /(?<![\dA-Z~-])([A-Z]?-?\d{1,4}) ?号室/g;
 const PARKING_SPACE =

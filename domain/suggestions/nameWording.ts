@@ -1,51 +1,63 @@
 // Whether a word reads like the name of a building, regardless of where it stands.
+import { KANJI, KATAKANA } from './patternParts';
 import {
   BUILDING_KINDS,
   BUILDING_SUFFIXES,
   BUILDING_WORDS,
-  COMMON_LOANWORDS,
   ENGLISH_BUILDING_WORDS,
+  FACILITY_SUFFIXES,
   FALSE_BUILDING_WORDS,
-  GENERIC_MODIFIERS,
-  NOUN_ENDINGS,
-} from './vocabulary/properties';
+} from './vocabulary/buildingWords';
+import { COMMON_LOANWORDS, GENERIC_MODIFIERS, NOUN_ENDINGS } from './vocabulary/commonWords';
 import { buildAlternation } from './vocabulary/wordList';
 
-export const MAX_NAME_LENGTH = 40;
-const MIN_UNMARKED_NAME_LENGTH = 4;
+/** From the strongest evidence to none: 桜ハイツ, レオーネ西船橋, 清風館, フェリーチェ, 青葉. */
+export type Wording = 'buildingWord' | 'loanwordAndPlace' | 'facility' | 'loanword' | 'other';
 
-export const KATAKANA = '[ァ-ヺー]';
-/** Needs the `u` flag. */
-export const KANJI = '[\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{2ffff}々〇]';
+export const MAX_NAME_LENGTH = 40;
+const MIN_LOANWORD_NAME_LENGTH = 4;
+/** A shorter loanword counts only in a run of nothing else: プラン is also in プランドール. */
+const MIN_EMBEDDED_LOANWORD_LENGTH = 5;
+
 export const BUILDING_WORD = buildAlternation(BUILDING_WORDS);
 export const BUILDING_SUFFIX = buildAlternation(BUILDING_SUFFIXES);
-const ENGLISH_BUILDING_WORD = `\\b${buildAlternation(ENGLISH_BUILDING_WORDS)}\\b`;
-const HAS_BUILDING_WORD = new RegExp(
-  `${BUILDING_WORD}|.${BUILDING_SUFFIX}$|${ENGLISH_BUILDING_WORD}`,
-  'i',
-);
+const FACILITY_SUFFIX = buildAlternation(FACILITY_SUFFIXES);
+const ENGLISH_BUILDING_WORD = new RegExp(`\\b${buildAlternation(ENGLISH_BUILDING_WORDS)}\\b`, 'i');
+const HAS_BUILDING_WORD = new RegExp(`${BUILDING_WORD}|.${BUILDING_SUFFIX}$`);
+const HAS_FACILITY_SUFFIX = new RegExp(`..${FACILITY_SUFFIX}$`);
 const FALSE_BUILDING_WORD = new RegExp(buildAlternation(FALSE_BUILDING_WORDS));
-const GENERIC_WORDS = [...GENERIC_MODIFIERS, ...BUILDING_KINDS, ...BUILDING_SUFFIXES, '・'];
-const GENERIC_NAME = new RegExp(`^${buildAlternation(GENERIC_WORDS)}{1,5}$`);
+const GENERIC_WORD = buildAlternation([
+  ...GENERIC_MODIFIERS,
+  ...BUILDING_KINDS,
+  ...BUILDING_SUFFIXES,
+  ...FACILITY_SUFFIXES,
+  '・',
+]);
+const GENERIC_NAME = new RegExp(`^(?:${GENERIC_WORD}{1,5}|[\\d・ー]+)$`);
 
-const LOANWORD = `(?:${KATAKANA}|・){2,}|[A-Z][A-Za-z]{3,}(?: [A-Z][A-Za-z]+)*`;
+/** Every wording but 'other' has one of these, so that other lines need no closer look. */
+export const WORDING_HINT = new RegExp(`[ァ-ヺ]|[A-Za-z]{3}|${BUILDING_SUFFIX}|${FACILITY_SUFFIX}`);
+
+const LOANWORD = `(?:${KATAKANA}|・){2,}|[A-Z][A-Za-z -]{3,}`;
 /** ヶ, ケ, ノ and ツ join the kanji of a place name: 新百合ヶ丘, 虎ノ門. */
 const PLACE = '(?:[^ァ-ヺ]|[ヶケノツ](?=[一-龠])){1,8}';
-const NAME_SHAPE = new RegExp(
-  `^${KANJI}{0,5}(?:${LOANWORD})(?:${PLACE}(?:${KATAKANA}{3,})?)?$`,
+const LOANWORD_NAME = new RegExp(
+  `^(?:${KANJI}|[ぁ-んヶケノ]){0,5}(?:${LOANWORD})(?:${PLACE}(?:${KATAKANA}{3,})?)?$`,
   'u',
 );
-const TYPICAL_NAME_START = /^[ァ-ヺー・A-Za-z]{3,}[一-龠ぁ-ん][一-龠ぁ-ん々ヶケノツ]/;
-const LONG_LOANWORD = buildAlternation(COMMON_LOANWORDS.filter((word) => word.length >= 5));
-/** A short loanword counts only in a run of nothing else: プラン is also in プランドール. */
-const LOANWORD_RUN = `(?<!${KATAKANA})${buildAlternation(COMMON_LOANWORDS)}{1,4}ー?(?!${KATAKANA})`;
+const LOANWORD_THEN_PLACE = /^(?=.{5})[ァ-ヺー・A-Za-z -]{2,}[一-龠ぁ-ん][一-龠ぁ-ん々ヶケノツ]/;
+const LONG_LOANWORD = buildAlternation(
+  COMMON_LOANWORDS.filter((word) => word.length >= MIN_EMBEDDED_LOANWORD_LENGTH),
+);
+const LOANWORD_RUN = `(?<!${KATAKANA})(?:${buildAlternation(COMMON_LOANWORDS)}ー?){1,4}(?!${KATAKANA})`;
 const COMMON_LOANWORD = new RegExp(`${LONG_LOANWORD}|${LOANWORD_RUN}`);
 const COMMON_NOUN_ENDING = new RegExp(
   `(?:${LONG_LOANWORD}ー?|${LOANWORD_RUN}|[${NOUN_ENDINGS}])(?<![千能田]代)$`,
 );
 
 export function hasBuildingWord(name: string): boolean {
-  return HAS_BUILDING_WORD.test(name) && !FALSE_BUILDING_WORD.test(name);
+  const hasWord = HAS_BUILDING_WORD.test(name) || ENGLISH_BUILDING_WORD.test(name);
+  return hasWord && !FALSE_BUILDING_WORD.test(name);
 }
 
 /** Whether `name` ends like a thing or a task: アパート経営セミナー, マンション共益費. */
@@ -54,24 +66,25 @@ export function endsWithCommonNoun(name: string): boolean {
 }
 
 /** Whether `name` is a loanword with at most a place name around it, rather than a common noun. */
-export function hasNameShape(name: string): boolean {
+function isLoanwordName(name: string): boolean {
   // Any capitalised English word has the shape of a loanword.
   const isEnglish = /^[ -~]+$/.test(name);
-  if (isEnglish || name.length < MIN_UNMARKED_NAME_LENGTH || !NAME_SHAPE.test(name)) return false;
+  if (isEnglish || name.length < MIN_LOANWORD_NAME_LENGTH || !LOANWORD_NAME.test(name))
+    return false;
   return !COMMON_LOANWORD.test(name) && !endsWithCommonNoun(name);
 }
 
-/** Most names without a building word are a loanword and then a place: レオーネ西船橋. */
-export function hasTypicalNameShape(name: string): boolean {
-  return TYPICAL_NAME_START.test(name) && hasNameShape(name);
+export function classifyWording(name: string): Wording {
+  if (hasBuildingWord(name)) return 'buildingWord';
+  if (isLoanwordName(name)) return LOANWORD_THEN_PLACE.test(name) ? 'loanwordAndPlace' : 'loanword';
+  return HAS_FACILITY_SUFFIX.test(name) && !FALSE_BUILDING_WORD.test(name) ? 'facility' : 'other';
 }
 
 export function isNameLike(name: string): boolean {
-  return hasBuildingWord(name) || hasNameShape(name);
+  return classifyWording(name) !== 'other';
 }
 
 /** Whether `name` could identify one building: 分譲マンション and 月極駐車場 cannot. */
 export function isSpecificName(name: string): boolean {
-  const hasValidLength = name.length >= 2 && name.length <= MAX_NAME_LENGTH;
-  return hasValidLength && !GENERIC_NAME.test(name) && !/^[\d・ー]+$/.test(name);
+  return name.length >= 2 && name.length <= MAX_NAME_LENGTH && !GENERIC_NAME.test(name);
 }

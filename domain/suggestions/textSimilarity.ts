@@ -1,18 +1,27 @@
+import { memoizeByText } from '@/domain/memoizeByText';
 import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 
 import { DISTINGUISHING_CHARACTERS, LOOKALIKE_GROUPS } from './vocabulary/glyphs';
 
 const MIN_NEAR_MISS_LENGTH = 5;
+/** Holds the property names of a large register, which every call to combine pages compares. */
+const MAX_CACHED_KEY_COUNT = 20_000;
 const ORDINAL_CHARACTER = /[0-9a-z一二三四五六七八九十壱弐参]/;
+const LOOKALIKE_PAIRS = new Set(
+  LOOKALIKE_GROUPS.flatMap((group) =>
+    [...group].flatMap((left) => [...group].map((right) => left + right)),
+  ),
+);
 const DISTINGUISHING_SET = new Set(DISTINGUISHING_CHARACTERS);
 
 /** Returns what two spellings share when they differ only in width, case, kana and spacing. */
-export function createComparisonKey(text: string): string {
-  return normalizeSearchText(text).replace(/[\s・]/g, '');
-}
+export const createComparisonKey = memoizeByText(
+  (text) => normalizeSearchText(text).replace(/[\s・]/g, ''),
+  MAX_CACHED_KEY_COUNT,
+);
 
 function areLookalikes(left: string, right: string): boolean {
-  return LOOKALIKE_GROUPS.some((group) => group.includes(left) && group.includes(right));
+  return LOOKALIKE_PAIRS.has(left + right);
 }
 
 /** `right` is empty when `left` was inserted or dropped. */

@@ -20,12 +20,8 @@ export const DOCUMENT_TYPES = splitWords(`
   届 願 マニュアル 手順書 しおり アンケート メモ パンフレット カタログ 資料
 `);
 
-/** Endings that make a heading of an unlisted type. */
-export const HEADING_ENDINGS = splitWords(`
-  書 証 票 状 簿 表 帳 録 図 券 届 願 綴 について の件 一覧 明細 報告 結果 計画 概要 契約 申請 申込 予算
-  決算 履歴 内訳 連絡 あいさつ 挨拶 注意 注意事項 だより 便り 手引 手引き シート リスト カード レポート
-  予算案 説明 写真 書面 情報 御礼 依頼 見積 見積り 見積もり 予定 控 募集
-`);
+/** Endings that make a heading, besides the types and the keys of `TYPE_BY_HEADING_ENDING`. */
+export const HEADING_ENDINGS = splitWords(`書 証 票 状 簿 表 帳 録 図 券 綴 控 の件 書面 情報`);
 
 /** The type of a heading that ends in the key, where the key itself is not a type. */
 export const TYPE_BY_HEADING_ENDING: Readonly<Record<string, string>> = {
@@ -60,6 +56,11 @@ export const TYPE_BY_HEADING_ENDING: Readonly<Record<string, string>> = {
   挨拶: '挨拶状',
   あいさつ: '挨拶状',
   連絡: '連絡',
+  ご確認: '確認書',
+  注意: '注意',
+  注意事項: '注意事項',
+  御礼: '御礼',
+  募集: '募集',
   だより: 'だより',
   便り: '便り',
   について: 'お知らせ',
@@ -100,7 +101,7 @@ export const NON_HEADINGS = splitWords(`
   但し書 清書 保証 連帯保証 認証 検証 登録 現状 形状 症状 原状 契約 新規契約 内訳 明細 概要 結果 特約
   記録 控 お客様控 本人控 貸主控 借主控 会社控 契約者控 事業主控 注意 ご注意 注意事項 情報 予定 写真
   連絡 履歴 資料 回覧 意図 重要 物件概要 建物概要 工事概要 物件情報 契約者情報 個人情報 請求明細
-  請求内訳 点検結果 検査結果 調査結果 内容証明 配達証明 証券 規定 依頼 募集 説明 収入印紙 社外秘 株式会社 有限会社
+  請求内訳 点検結果 検査結果 調査結果 内容証明 配達証明 証券 規定 依頼 募集 ご確認 説明 収入印紙 社外秘 株式会社 有限会社
 `);
 
 /** For a page without a heading: a type applies when all of its patterns occur on the page. */

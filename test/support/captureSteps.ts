@@ -10,7 +10,7 @@ import { advanceTime, type RenderedApp } from './renderApp';
 
 // The same settings as `renderApp`'s user, so that a step needs no `app` argument.
 const user = userEvent.setup({
-  advanceTimers: (delayMs) => act(() => void jest.advanceTimersByTime(delayMs)),
+  advanceTimers: (delayMs) => act(() => jest.advanceTimersByTimeAsync(delayMs)),
 });
 
 /** A render can start a query whose result starts another, and each needs its own act(). */

@@ -1,4 +1,8 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/$1',
+  // jest-expo would select uuid's ES module build, which Jest does not transform.
+  '^uuid$': require.resolve('uuid'),
+};
 const modulePathIgnorePatterns = ['<rootDir>/(dist|ios|android)/'];
 
 module.exports = {

@@ -64,5 +64,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   title: { flex: 1 },
   content: { gap: SPACING.row, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.md,
+  },
 }));

@@ -30,10 +30,7 @@ export async function renderApp({ services = createTestServices(), seed }: Rende
 
   return {
     services,
-    // A timer that fires outside act() would leave its render pending for the rest of the test.
-    user: userEvent.setup({
-      advanceTimers: (delayMs) => act(() => jest.advanceTimersByTimeAsync(delayMs)),
-    }),
+    user: createUser(),
     /** A second handle for assertions. The running app is not notified of writes through it. */
     openRegister: () => openStoredRegister(services),
     restartApp: async () => {
@@ -47,6 +44,13 @@ export async function renderApp({ services = createTestServices(), seed }: Rende
     resumeReads: () => runInApp(() => services.recognizer.resumeReads()),
     triggerBackgroundTask: () => waitForResult(() => services.backgroundTask.trigger()),
   };
+}
+
+export function createUser() {
+  // A timer that fires outside act() would leave its render pending for the rest of the test.
+  return userEvent.setup({
+    advanceTimers: (delayMs) => act(() => jest.advanceTimersByTimeAsync(delayMs)),
+  });
 }
 
 /** Advances the timers and the app's clock, and renders what results. */

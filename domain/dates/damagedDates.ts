@@ -11,9 +11,9 @@ const WORD_START = new RegExp(`^${KANJI_NUMERAL}(?!${KANJI_NUMERAL})`);
 const PARTICLES = 'のはにもをでとがや';
 const MISREAD_MONTH = new RegExp(`^[^\\n。、分度~${PARTICLES}]{0,3}月(?![額次間極分])`);
 /** Before 日, these make a word rather than a misread day: 4月吉日, 4月の日曜日. */
-const DAY_WORD_PREFIXES = `吉某分期同当毎本休平祝祭来訪在連終後翌前各全、。${PARTICLES}`;
+const DAY_WORD_PREFIXES = `吉某分期同当毎本休平祝祭来訪在連終後翌前各全今明昨第、。${PARTICLES}`;
 const MISREAD_NUMBER = `[!-'*-}○〇]{0,3}|[^\\n${DAY_WORD_PREFIXES}]${NUMERAL}{0,2}|${NUMERAL}{3,4}`;
-const MISREAD_DAY = new RegExp(`^(?:${MISREAD_NUMBER})[日曰晶](?![本割額常程間])`);
+const MISREAD_DAY = new RegExp(`^(?:${MISREAD_NUMBER})[日曰晶](?![本割額常程間曜])`);
 
 function startsWithStrayNumber(textAfter: string, previousNumeral: string): boolean {
   return (

@@ -41,12 +41,14 @@ export const DAY_MARK = '[日目曰晶白旦]';
 export const LAST_DAY = '(?:末日?|大?晦日?|大?みそか|最終日)';
 export const FIRST_DAY = '(?:朔日?|ついたち|元日|元旦|初日)';
 
-export const WEEKDAY = '(?: ?\\([月火水木金土日祝・曜]{1,5}\\)|[月火水木金土日]曜日?)';
+export const WEEKDAY =
+  '(?: ?\\([月火水木金土日祝・曜]{1,5}\\)|[月火水木金土日]曜日?| ?(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)\\b)';
 /** Needs the `i` flag. */
 export const DATE_LABEL = '(?:日[付時]?|期限|期間|受付|date) ?:? ?';
 
+const PART_OF_DAY = '(?:午前|午後|正午|早?朝|昼|夕方|深?夜|晩|未明)';
 /** 10:20, 10:20:30, 午後4時, 十二時三十四分 or 正午. */
-export const TIME_OF_DAY = `(?:(?:午前|午後|朝|夜)?(?:\\d{1,2}:\\d\\d(?::\\d\\d)?|${SMALL_NUMBER}時(?:${SMALL_NUMBER}分|半)?(?:${SMALL_NUMBER}秒)?)|正午|午前|午後|朝|夜)`;
+export const TIME_OF_DAY = `(?:${PART_OF_DAY}?(?:\\d{1,2}(?::\\d\\d){0,2} ?[AaPp][Mm]|\\d{1,2}(?::\\d\\d){1,2}|${SMALL_NUMBER}時(?:${SMALL_NUMBER}分|半)?(?:${SMALL_NUMBER}秒)?)|${PART_OF_DAY})`;
 
 /** What makes the number before it a quantity, a room or a lot rather than part of a date. */
 export const COUNTER =

@@ -4,14 +4,12 @@ import { convertEraYear } from './eras';
 import type { MatchGroups } from './notation';
 import { parseNumeral } from './numerals';
 import {
-  COUNTER,
-  DAY_MARK,
-  GAP,
-  LAST_DAY,
-  SMALL_NUMBER,
-  TIME_OF_DAY,
-  WEEKDAY,
-} from './patternParts';
+  BACK_REFERENCE,
+  BACK_REFERENCE_HINT,
+  JAPANESE_END,
+  NUMERIC_END,
+  RANGE_END_HINT,
+} from './relativePatterns';
 
 export interface RelativeDate {
   parts: DateParts;
@@ -20,38 +18,8 @@ export interface RelativeDate {
   endOffset: number;
 }
 
-const SHORT_NOTE = ' ?\\([^()\\n]{1,6}\\)';
-const START_SUFFIX = `(?:分|[上中下初]旬)?(?:、?${WEEKDAY}|${SHORT_NOTE})?(?:[ の]?${TIME_OF_DAY})?`;
-/** 一, ー, て, へ and an ellipsis are OCR's readings of 〜. */
-const MISREAD_TILDE = '(?:[一ーてへ]|\\.{2,3})(?=[ \\n]?[\\d同翌])';
-const RANGE_WORD = `(?:[~\\-→⇒]|から、?|以降(?=.{2,8}まで)|より、?|ヨリ|乃至|ないし|\\(?至\\)?る?:?|終期:?|to|through|until|${MISREAD_TILDE})`;
-const LIST_WORD = '(?<listWord>[、,・とか]|及び|および|並びに|又は|または)';
-const CONNECTOR = `${START_SUFFIX}${GAP}(?:${RANGE_WORD}|${LIST_WORD})${GAP}`;
-
-const RELATIVE_YEAR = '(?<relativeYear>[同仝]年|翌々?年|翌(?=\\d\\d?月))の?';
-const YEAR = `(?:${RELATIVE_YEAR}|[同仝]?(?<shortYear>${SMALL_NUMBER})年(?<fiscalMark>度)?|同)`;
-const MONTH = `(?:(?<month>${SMALL_NUMBER})月|(?<relativeMonth>[同仝翌]月))`;
-const DAY = `(?:(?<day>${SMALL_NUMBER})${DAY_MARK}|(?<lastDay>${LAST_DAY}))`;
-const END_START = `(?:${SMALL_NUMBER}|[同仝翌末晦])`;
-const JAPANESE_END = new RegExp(
-  `^(?<gap>${CONNECTOR})(?=${END_START})${YEAR}?${GAP}${MONTH}?${GAP}(?:の?${DAY})?`,
-);
-
-const NUMERIC_END = new RegExp(
-  `^(?<gap>${CONNECTOR})(?:(?:(?<shortYear>\\d\\d?)[/.])?(?<month>\\d\\d?)(?:[/.]|(?<=~ ?\\d\\d)-))?(?<day>\\d\\d?)(?![\\d年月日]|[/.:,-]\\d| ?[A-Z][a-z]{2}|${COUNTER})`,
-);
-
-/** 同年5月1日 or 同月5日 further on, with no other date in between; 翌年 in the same sentence. */
-const BACK_REFERENCE = new RegExp(
-  `^(?<gap>[^年月]*?(?=[同仝])|[^年月。\\n]*?(?=翌年))(?:${RELATIVE_YEAR}|(?=[同仝]月))${MONTH}${DAY}?`,
-);
-
-/** Few dates are followed by a relative one, and the hints skip the slow patterns for the rest. */
-const RANGE_END_HINT = new RegExp(`^${CONNECTOR}${END_START}`);
-const BACK_REFERENCE_HINT = /[同仝翌][年月]/;
-
 const DURATION_SUFFIX =
-  /^(?:間(?![に近])|以内|以上|後|前|分の|を経過|が経過|経過|ごと|毎|あたり|の間に限)/;
+  /^(?:間(?![に近])|以内|以上|後|前|分の|を経過|が経過|経過|ごと|毎|おき|ほど|程度|あたり|の間に限)/;
 const DAMAGED_DAY = /^(?:\d|.{0,2}日)/;
 const YEAR_OFFSETS: Readonly<Record<string, number>> = { 翌: 1, 翌年: 1, 翌々年: 2 };
 

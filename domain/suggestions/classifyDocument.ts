@@ -13,6 +13,8 @@ const OLD_GLYPH = new RegExp(`[${[...MODERN_GLYPHS.keys()].join('')}]`, 'g');
 
 const KNOWN_TYPE = buildAlternation(DOCUMENT_TYPES);
 const KNOWN_TYPE_AT_END = new RegExp(`${KNOWN_TYPE}$`);
+/** A form that serves as two documents has both types: 申込書兼同意書. */
+const FIRST_OF_TWO_TYPES = new RegExp(`${KNOWN_TYPE}兼`);
 const KNOWN_TYPE_ANYWHERE = new RegExp(KNOWN_TYPE, 'g');
 const MAPPED_ENDING = new RegExp(`${buildAlternation(Object.keys(TYPE_BY_HEADING_ENDING))}$`);
 const HEADING_ENDING = new RegExp(`.${buildAlternation(HEADING_ENDINGS)}$`);
@@ -49,8 +51,10 @@ export function hasHeadingEnding(stem: string): boolean {
 /** Returns the document type that `heading` names, or '' when it names none. */
 export function classifyHeading(heading: string): string {
   const stem = getHeadingStem(heading);
+  const firstType = FIRST_OF_TWO_TYPES.exec(stem)?.[0] ?? '';
+  const lastType = KNOWN_TYPE_AT_END.exec(stem)?.[0];
+  if (lastType) return firstType + lastType;
   return (
-    KNOWN_TYPE_AT_END.exec(stem)?.[0] ??
     KNOWN_TYPE_AT_END.exec(heading.replace(/\)$/, ''))?.[0] ??
     TYPE_BY_HEADING_ENDING[MAPPED_ENDING.exec(stem)?.[0] ?? ''] ??
     UNLISTED_TYPE.exec(stem)?.[0] ??

@@ -1,8 +1,7 @@
 import { findDateMentions } from '@/domain/dates/findDateMentions';
 import { removeJapaneseSpaces } from '@/domain/dates/normalizePageText';
 
-import { cutAtNameEnd } from './nameBoundaries';
-import { isNameLike, isSpecificName } from './nameWording';
+import { isWholeName } from './nameBoundaries';
 import { MISREAD_HEADING_ENDING } from './vocabulary/glyphs';
 
 const RULE_CHARACTER = '[\\s■□◆◇●○◎★☆*=~_|\\-・]';
@@ -31,7 +30,7 @@ const STAMP_FIELD = /^(?:収入印紙|印紙|至急|親展|回覧|社外秘|写|
 /** Whether `field` is a property, a party, a code or a stamp that shares the heading's line. */
 function isForeignField(field: string): boolean {
   if (PARTY_FIELD.test(field) || CODE_FIELD.test(field) || STAMP_FIELD.test(field)) return true;
-  return isNameLike(field) && isSpecificName(field) && cutAtNameEnd(field) === field;
+  return isWholeName(field);
 }
 
 function removeLeadingFields(text: string): string {

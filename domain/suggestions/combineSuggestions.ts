@@ -4,7 +4,7 @@ import { memoizeByText } from '@/domain/memoizeByText';
 
 import { analyzePage } from './analyzePage';
 import { buildInventoryLines } from './buildInventoryLines';
-import { findKnownName, indexKnownNames } from './knownNames';
+import { createKnownNameFinder } from './knownNames';
 import { createComparisonKey, isNearMiss } from './textSimilarity';
 
 /** Each list of candidates is ranked best first: index 0 fills the field, the rest are choices. */
@@ -52,11 +52,11 @@ export function combineSuggestions(
   const span = mergeDateSpans(pages.flatMap((page) => page.span ?? []));
   const titles = unifySpellings(pages.map((page) => page.title));
 
-  const knownNameIndex = indexKnownNames(knownPropertyNames);
+  const findKnownName = createKnownNameFinder(knownPropertyNames);
   const readNames = pages.map((page) => page.propertyName);
   const unifiedNames = unifySpellings(readNames);
   const propertyNames = pages.map(
-    (page, index) => findKnownName(page, knownNameIndex) ?? unifiedNames[index] ?? '',
+    (page, index) => findKnownName(page) ?? unifiedNames[index] ?? '',
   );
 
   return {

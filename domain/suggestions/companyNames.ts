@@ -8,7 +8,7 @@ const COMPANY_SUFFIX = buildAlternation(COMPANY_SUFFIXES);
 const TRADE = buildAlternation(TRADES);
 const ENGLISH_COMPANY_FORM = ',? ?(?:Co|Inc|Ltd|LLC|Corp|K\\.K)\\b';
 
-const COMPANY_BEFORE = new RegExp(`${COMPANY_FORM} ?$`);
+const COMPANY_BEFORE = new RegExp(`(?:${COMPANY_FORM}|銀行|信用金庫) ?$`);
 const COMPANY_WITHIN = new RegExp(
   `${COMPANY_FORM}|${buildAlternation(COMPANY_WORDS)}|${BUILDING_WORD}.*${COMPANY_SUFFIX}|店$`,
 );

@@ -1,5 +1,6 @@
 import { getHeadingStem, hasHeadingEnding, hasKnownType } from './classifyDocument';
 import { cleanHeading } from './cleanHeading';
+import { isWholeName } from './nameBoundaries';
 import { hasBuildingWord } from './nameWording';
 import type { PageLine } from './splitPageLines';
 import { HEADING_SUBJECTS, NON_HEADINGS } from './vocabulary/documentTypes';
@@ -19,7 +20,7 @@ const SCORES = {
   knownType: 10,
   headingEnding: 6,
   letterSpaced: 3,
-  sharesLine: -3,
+  sharesLine: -4,
   subjectField: -2,
   afterBodyText: -4,
   perLine: -0.4,
@@ -36,9 +37,9 @@ const FIELD_VALUE =
   /^[^\d]*[^\d]:|^(?:添付|必要書類|提出書類|持参|同封|送付書類|備考|摘要|但し?|件名|品名|工事名|内容(?!証明)|別紙の|別添の|上記|下記)|\d,\d{3}/;
 /** Contract No. 12 is a field, unlike INVOICE No. 12. */
 const ENGLISH_FIELD = /^[A-Z][a-z]+ (?:No|Number|Date|Term|Period)\b/;
-const BODY_TEXT = /。|^第.{1,3}条|^記$/;
+const BODY_TEXT = /。|^第.{1,3}条|^記$|^(?:拝啓|謹啓|前略)/;
 
-const CONJUNCTION = '(?:[の兼・]|に(?:関する|係る|伴う|基づく|ついて)|及び|および)';
+const CONJUNCTION = '(?:[の兼・]|に?(?:関する|係る|伴う|基づく|ついて)|及び|および)';
 const WRAPPED_START = new RegExp(
   `^[^\\d]*(?:${CONJUNCTION}|${buildAlternation(HEADING_SUBJECTS)})(?<!について)$`,
 );
@@ -51,6 +52,11 @@ function isBodyOrField(text: string): boolean {
   return [SENTENCE, LIST_ITEM, FIELD_VALUE, ENGLISH_FIELD].some((pattern) => pattern.test(text));
 }
 
+/** メゾン青葉の件 opens a note, whereas 外壁補修の件 heads a letter. */
+function isNoteAboutName(stem: string): boolean {
+  return stem.endsWith('の件') && isWholeName(stem.replace(/の件$/, ''));
+}
+
 /** Returns null when `heading` cannot be a heading. */
 function scoreWording(heading: string): number | null {
   if (heading.length < 2 || heading.length > MAX_HEADING_LENGTH || isBodyOrField(heading)) {
@@ -58,6 +64,7 @@ function scoreWording(heading: string): number | null {
   }
   const stem = getHeadingStem(heading);
   if (NON_HEADING_SET.has(heading) || NON_HEADING_SET.has(stem)) return null;
+  if (isNoteAboutName(stem)) return null;
   if (hasKnownType(stem)) return SCORES.knownType;
   return hasHeadingEnding(stem) ? SCORES.headingEnding : null;
 }

@@ -1,11 +1,12 @@
 import { removeJapaneseSpaces } from '@/domain/dates/normalizePageText';
 
 import { isCompanyName } from './companyNames';
+import { cutAtNameEnd } from './cutAtNameEnd';
 import { findAllMatches } from './findAllMatches';
-import { canContinueName, cutAtNameEnd, findNameRuns, type NameMatch } from './nameBoundaries';
-import { ADDRESS, getLineContext, isTradeName } from './nameContext';
+import { canContinueName, findNameRuns, type NameMatch } from './nameBoundaries';
+import { ADDRESS, getLineContext, isTradeName, type LineContext } from './nameContext';
 import { endsWithCommonNoun, hasBuildingWord, isNameLike, isSpecificName } from './nameWording';
-import { UNIT } from './patternParts';
+import { STARTS_WITH_UNIT } from './patternParts';
 import type { PageLine } from './splitPageLines';
 import { NAME_LABELS, PROPERTY_LABEL_PREFIXES, PROPERTY_LABELS } from './vocabulary/propertyLabels';
 import { buildAlternation } from './vocabulary/wordList';
@@ -38,18 +39,22 @@ const NEXT_LABEL = /(?:[者名日額料費号主人地所別数容考態況分]|
 const OWN_VALUE = /\d|余白|なし|。/;
 /** How far past a value the numbers of an address may begin. */
 const ADDRESS_LOOKAHEAD = 6;
-const STARTS_WITH_UNIT = new RegExp(`^${UNIT}`);
+
+function belongsToName(name: string, field: string): boolean {
+  const isComplete = hasBuildingWord(name);
+  if (!isComplete && hasBuildingWord(name + field)) return true;
+  if (isComplete && NEXT_LABEL.test(field) && !hasBuildingWord(field)) return false;
+  const isLatinName = /^[A-Za-z][ -~]*$/.test(name) && !/^\d/.test(field);
+  const isStrayCharacter = /^[^!-~]$/.test(field);
+  return isLatinName || isStrayCharacter || canContinueName(name, field);
+}
 
 /** Joins the space-separated fields of `text` for as long as they belong to one name. */
 function joinNameFields(text: string): string {
   const [firstField = '', ...otherFields] = text.trim().split(' ');
   let name = firstField;
   for (const field of otherFields) {
-    const isLatinName = /^[A-Za-z][ -~]*$/.test(name) && !/^\d/.test(field);
-    const isStrayCharacter = /^[^!-~]$/.test(field);
-    if (hasBuildingWord(name) && NEXT_LABEL.test(field) && !hasBuildingWord(field)) break;
-    const completesName = !hasBuildingWord(name) && hasBuildingWord(name + field);
-    if (!canContinueName(name, field) && !isLatinName && !isStrayCharacter && !completesName) break;
+    if (!belongsToName(name, field)) break;
     name += ` ${field}`;
   }
   return name;
@@ -72,34 +77,11 @@ function readCell(rowText: string, column: number): NameMatch | null {
   return findNameRuns(rowText).find(({ name }) => isNameLike(name)) ?? cellMatch;
 }
 
-/** After a label such as 名称, the value itself has to look like a building. */
-function isBuildingValue({ name, after }: NameMatch): boolean {
+/** After a label such as 名称, the value itself has to look like a building and not a business. */
+function isBuildingValue(match: NameMatch, context: LineContext): boolean {
+  if (isTradeName(match, context)) return false;
+  const { name, after } = match;
   return STARTS_WITH_UNIT.test(after) || (isNameLike(name) && !endsWithCommonNoun(name));
-}
-
-function readLabel(
-  label: RegExpExecArray,
-  lines: readonly PageLine[],
-  lineIndex: number,
-): LabelledName | null {
-  if (PRONUNCIATION_LABEL.test(label[0])) return null;
-  const hasPropertyLabel = label.groups?.propertyLabel !== undefined;
-  const valueIndex = label.index + label[0].length;
-  const value = label.input.slice(valueIndex);
-  const match = readValue(value);
-  if (!hasPropertyLabel) {
-    const context = getLineContext(lines, lineIndex);
-    const before = label.input.slice(0, valueIndex);
-    const isProperty =
-      match && isBuildingValue(match) && !isTradeName({ ...match, before }, context);
-    return isProperty ? { ...match, lineIndex, hasPropertyLabel } : null;
-  }
-  if (match) return { ...match, lineIndex, hasPropertyLabel };
-  if (OWN_VALUE.test(value)) return null;
-
-  const column = label.input.slice(0, label.index + 1).split(' ').length - 1;
-  const cellMatch = readCell(lines[lineIndex + 1]?.text ?? '', column);
-  return cellMatch && { ...cellMatch, lineIndex: lineIndex + 1, hasPropertyLabel };
 }
 
 /** Reads the value of a label such as 物件名 in line `lineIndex`: beside the label, or below it. */
@@ -107,7 +89,23 @@ export function findLabelledName(
   lines: readonly PageLine[],
   lineIndex: number,
 ): LabelledName | null {
-  const labels = findAllMatches(lines[lineIndex]?.text ?? '', LABEL);
+  const text = lines[lineIndex]?.text ?? '';
+  const labels = findAllMatches(text, LABEL);
   const label = labels.find(({ groups }) => groups?.propertyLabel) ?? labels.pop();
-  return label ? readLabel(label, lines, lineIndex) : null;
+  if (!label || PRONUNCIATION_LABEL.test(label[0])) return null;
+
+  const hasPropertyLabel = label.groups?.propertyLabel !== undefined;
+  const before = text.slice(0, label.index + label[0].length);
+  const value = text.slice(before.length);
+  const match = readValue(value);
+  if (match) {
+    const isProperty =
+      hasPropertyLabel || isBuildingValue({ ...match, before }, getLineContext(lines, lineIndex));
+    return isProperty ? { ...match, lineIndex, hasPropertyLabel } : null;
+  }
+  if (!hasPropertyLabel || OWN_VALUE.test(value)) return null;
+
+  const column = text.slice(0, label.index + 1).split(' ').length - 1;
+  const cellMatch = readCell(lines[lineIndex + 1]?.text ?? '', column);
+  return cellMatch && { ...cellMatch, lineIndex: lineIndex + 1, hasPropertyLabel };
 }

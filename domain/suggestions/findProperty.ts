@@ -16,7 +16,7 @@ import {
   WORDING_HINT,
   type Wording,
 } from './nameWording';
-import { RESIDENTS, UNIT } from './patternParts';
+import { STARTS_WITH_RESIDENTS, STARTS_WITH_UNIT } from './patternParts';
 import type { PageLine } from './splitPageLines';
 import { PLACE_ENDINGS } from './vocabulary/buildingWords';
 import { BUILDING_TOPICS, TENANCY_WORDS } from './vocabulary/propertyLabels';
@@ -54,13 +54,11 @@ const SCORES = {
   minimum: 3,
 };
 
-const STARTS_WITH_UNIT = new RegExp(`^${UNIT}`);
-const STARTS_WITH_RESIDENTS = new RegExp(`^${RESIDENTS}`);
 const STARTS_WITH_TOPIC = new RegExp(
   `^[ )】」]*(?:第?\\d+[期回]|の?.{0,8}${buildAlternation(BUILDING_TOPICS)}|御中|様|にて|において|に(?:つき|ついて))`,
 );
-const NEXT_TEXT_FIELD = /^ (?!一式)[^\d¥○×△良A-Z]/;
-const QUANTITY = /^ ?[\d¥]/;
+/** What follows an item in a price list: a number, a code or a short word such as 交換. */
+const ITEM_DETAIL = /^ ?[\d¥]|^ (?:[A-Z]|[^ ]{1,2}(?: |$))/;
 const TENANCY_WORD = new RegExp(buildAlternation(TENANCY_WORDS));
 const OWNERS_ASSOCIATION = /^ ?管理組合/;
 
@@ -82,8 +80,8 @@ function isVaguePlace({ before }: NameMatch, wording: Wording): boolean {
 /** Whether the text goes on to say something about the name. */
 function isSubject({ name, before, after }: NameMatch): boolean {
   if (STARTS_WITH_TOPIC.test(after)) return true;
-  if (before === '' && NEXT_TEXT_FIELD.test(after)) return true;
-  return PLACE_ENDINGS.includes(name.slice(-1)) && !QUANTITY.test(after);
+  const isFirstField = before === '' && after.startsWith(' ');
+  return (isFirstField || PLACE_ENDINGS.includes(name.slice(-1))) && !ITEM_DETAIL.test(after);
 }
 
 function scoreUnlabelledName(match: NameMatch, context: LineContext, page: PageContext): number {

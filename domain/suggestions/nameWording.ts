@@ -7,6 +7,8 @@ import {
   ENGLISH_BUILDING_WORDS,
   FACILITY_SUFFIXES,
   FALSE_BUILDING_WORDS,
+  NAME_ARTICLES,
+  PUBLIC_FACILITIES,
 } from './vocabulary/buildingWords';
 import { COMMON_LOANWORDS, GENERIC_MODIFIERS, NOUN_ENDINGS } from './vocabulary/commonWords';
 import { buildAlternation } from './vocabulary/wordList';
@@ -23,8 +25,12 @@ export const BUILDING_WORD = buildAlternation(BUILDING_WORDS);
 export const BUILDING_SUFFIX = buildAlternation(BUILDING_SUFFIXES);
 const FACILITY_SUFFIX = buildAlternation(FACILITY_SUFFIXES);
 const ENGLISH_BUILDING_WORD = new RegExp(`\\b${buildAlternation(ENGLISH_BUILDING_WORDS)}\\b`, 'i');
-const HAS_BUILDING_WORD = new RegExp(`${BUILDING_WORD}|.${BUILDING_SUFFIX}$`);
-const HAS_FACILITY_SUFFIX = new RegExp(`..${FACILITY_SUFFIX}$`);
+const HAS_BUILDING_WORD = new RegExp(
+  `${BUILDING_WORD}|.${BUILDING_SUFFIX}$|^${buildAlternation(NAME_ARTICLES)}`,
+);
+const HAS_FACILITY_SUFFIX = new RegExp(
+  `..${FACILITY_SUFFIX}$(?<!${buildAlternation(PUBLIC_FACILITIES)})`,
+);
 const FALSE_BUILDING_WORD = new RegExp(buildAlternation(FALSE_BUILDING_WORDS));
 const GENERIC_WORD = buildAlternation([
   ...GENERIC_MODIFIERS,
@@ -33,7 +39,9 @@ const GENERIC_WORD = buildAlternation([
   ...FACILITY_SUFFIXES,
   '・',
 ]);
-const GENERIC_NAME = new RegExp(`^(?:${GENERIC_WORD}{1,5}|[\\d・ー]+)$`);
+/** How deeds describe a building: 木造瓦葺二階建長屋. */
+const STRUCTURE = '(?:木造|鉄骨|鉄筋|軽量鉄骨).*[造葺建].*';
+const GENERIC_NAME = new RegExp(`^(?:${GENERIC_WORD}{1,5}|${STRUCTURE}|[\\d・ー]+)$`);
 
 /** Every wording but 'other' has one of these, so that other lines need no closer look. */
 export const WORDING_HINT = new RegExp(`[ァ-ヺ]|[A-Za-z]{3}|${BUILDING_SUFFIX}|${FACILITY_SUFFIX}`);
@@ -49,7 +57,7 @@ const LOANWORD_THEN_PLACE = /^(?=.{5})[ァ-ヺー・A-Za-z -]{2,}[一-龠ぁ-ん
 const LONG_LOANWORD = buildAlternation(
   COMMON_LOANWORDS.filter((word) => word.length >= MIN_EMBEDDED_LOANWORD_LENGTH),
 );
-const LOANWORD_RUN = `(?<!${KATAKANA})(?:${buildAlternation(COMMON_LOANWORDS)}ー?){1,4}(?!${KATAKANA})`;
+export const LOANWORD_RUN = `(?<!${KATAKANA}・?)(?:${buildAlternation(COMMON_LOANWORDS)}ー?・?){1,4}(?!・?${KATAKANA})`;
 const COMMON_LOANWORD = new RegExp(`${LONG_LOANWORD}|${LOANWORD_RUN}`);
 const COMMON_NOUN_ENDING = new RegExp(
   `(?:${LONG_LOANWORD}ー?|${LOANWORD_RUN}|[${NOUN_ENDINGS}])(?<![千能田]代)$`,
@@ -77,7 +85,7 @@ function isLoanwordName(name: string): boolean {
 export function classifyWording(name: string): Wording {
   if (hasBuildingWord(name)) return 'buildingWord';
   if (isLoanwordName(name)) return LOANWORD_THEN_PLACE.test(name) ? 'loanwordAndPlace' : 'loanword';
-  return HAS_FACILITY_SUFFIX.test(name) && !FALSE_BUILDING_WORD.test(name) ? 'facility' : 'other';
+  return HAS_FACILITY_SUFFIX.test(name) ? 'facility' : 'other';
 }
 
 export function isNameLike(name: string): boolean {

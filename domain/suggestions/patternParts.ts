@@ -1,4 +1,4 @@
-// Regular expression sources shared by the rules for names and rooms.
+// Regular expressions and their sources, shared by the rules for names and rooms.
 export const KATAKANA = '[ァ-ヺー]';
 /** Needs the `u` flag. */
 export const KANJI = '[\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{2ffff}々〇]';
@@ -11,7 +11,10 @@ const BARE_ROOM =
   '[A-Z#]?-?(?!19\\d\\d|20\\d\\d)\\d{1,2}(?!00)[0-2]\\d(?= ?(?:号|\\)|$)|[のをにで]| [^\\d]|[様、/])';
 const MARKED_ROOM = `(?:[A-Z]?-?\\d{1,4}|[A-Z]|${KANJI_NUMERAL}{1,4}) ?号室`;
 /** The wing or room that follows a building's name. */
-export const UNIT = `[ (」・/の]?(?:${WING}|(?:\\d{1,2}階 ?)?(?:${BARE_ROOM}|${MARKED_ROOM}))`;
+const UNIT = `[ (」・/の]?(?:${WING}|(?:\\d{1,2}階 ?)?(?:${BARE_ROOM}|${MARKED_ROOM}))`;
 /** The words for the people who own or live in the building that precedes them. */
-export const RESIDENTS =
+const RESIDENTS =
   ' ?(?:(?:団地)?管理組合|自治会|理事[会長]|の?(?:ご?入居者|居住者|区分所有者|住民|オーナー)|に(?:お住まい|お住い|ご?入居|居住))';
+
+export const STARTS_WITH_UNIT = new RegExp(`^${UNIT}`);
+export const STARTS_WITH_RESIDENTS = new RegExp(`^${RESIDENTS}`);

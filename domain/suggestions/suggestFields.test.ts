@@ -77,6 +77,7 @@ describe('title', () => {
 it.each([
   ['建物賃貸借契約書', '契約書'],
   ['全部事項証明書（建物）', '証明書'],
+  ['保証委託申込書兼同意書', '申込書兼同意書'],
   ['土地賣渡證書', '証書'],
   ['振込金受取書', '受取書'],
   ['RESIDENTIAL LEASE AGREEMENT', '契約書'],
@@ -95,8 +96,23 @@ describe('property name', () => {
     '工事名 レオーネ西船橋外壁改修工事',
     '貴殿が賃借するレオーネ西船橋三〇二号室の賃料',
     '現住所 サニーコート大池102\n物件 レオーネ西船橋',
+    '件名 レオーネ西船橋揚水ポンプ取替工事',
+    '本日レオーネ西船橋201を明け渡しました。',
+    'レオーネ　西船橋　ご入居者様',
+    '葛飾区新小岩5-1-1 パールハイム303\n堀 様\nレオーネ西船橋201号室のご退去について',
   ])('reads it from %j', (text) => {
     expect(suggestFields(text).propertyName).toBe('レオーネ西船橋');
+  });
+
+  it.each([
+    '清風館',
+    '昭和ハイツ',
+    '陽だまりの家',
+    'リブリ・つきみ野',
+    '市営あかしや団地',
+    'D-room朝霞',
+  ])('reads %s in front of a room number', (name) => {
+    expect(suggestFields(`${name} 201号室`).propertyName).toBe(name);
   });
 
   it.each([
@@ -107,6 +123,10 @@ describe('property name', () => {
     '市川市国府野1-5-18 コーポ松風101\n笹森 様\n納税通知書',
     '種別 分譲マンション',
     'ハウスクリーニング 33,000',
+    'シリコンコーク 398',
+    '管理会社 アーバンホームズ',
+    '集合場所 山王公園',
+    '木造瓦葺二階建長屋',
   ])('finds none in %j', (text) => {
     expect(suggestFields(text).propertyName).toBe('');
   });

@@ -33,7 +33,8 @@ function isLikelyMisreading(left: string, right: string): boolean {
 function differsBySubstitution(leftKey: string, rightKey: string): boolean {
   let remainingEditCount = leftKey.length >= MIN_NEAR_MISS_LENGTH ? 1 : 0;
   for (let index = 0; index < leftKey.length; index += 1) {
-    const [left, right] = [leftKey.charAt(index), rightKey.charAt(index)];
+    const left = leftKey.charAt(index);
+    const right = rightKey.charAt(index);
     if (left === right || areLookalikes(left, right)) continue;
     if (remainingEditCount === 0 || !isLikelyMisreading(left, right)) return false;
     remainingEditCount -= 1;

@@ -66,8 +66,7 @@ export const HIRAGANA_NAME_WORDS = splitWords(`
 export const FALSE_BUILDING_WORDS = splitWords(`
   コーポレーション コーポレート ビルトイン ビルド ビルダー モビル ハウスクリーニング ハウスメーカー
   コーティング トップコート シックハウス セキュリティ グランドピアノ エクセルシート スパーク チルド
-  公民館 図書館 体育館 市民会館 区民会館 町会館 自治会館 保育園 幼稚園 コールセンター
-  サービスセンター 区民センター 市民センター コミュニティセンター サポートセンター お客様センター
+  
 `);
 
 /** Kanji that end place names, and so the names of buildings that are called after a place. */
@@ -75,3 +74,12 @@ export const PLACE_ENDINGS = splitWords(`
   東 西 南 北 央 前 町 村 里 郷 宿 条 通 台 丘 岡 坂 山 峰 谷 沢 川 江 瀬 池 泉 井 橋 浜 浦 津 島 崎 港 洲
   田 野 原 森 林 木 松 葉 園 宮 寺 堂 院 城 府 門 戸 塚 倉 見 尾 袋 黒 羽 坪 窪 保 住 和
 `).join('');
+
+/** Public places and help desks, which have a facility suffix and are hardly ever the property. */
+export const PUBLIC_FACILITIES = splitWords(`
+  公園 公民館 図書館 体育館 市民会館 区民会館 町会館 自治会館 保育園 幼稚園 区民センター 市民センター
+  コミュニティセンター コールセンター サービスセンター サポートセンター お客様センター
+`);
+
+/** Foreign articles, which start the names of buildings and little else: ラ・トゥール芝. */
+export const NAME_ARTICLES = splitWords(`ラ・ ル・ レ・ ザ・ エル・ ベル・ サン・ セント・`);

@@ -26,6 +26,7 @@ export const LOCATION_LABELS = splitWords(`
   物件住所 保険の対象 保険の目的 対象 但し 但 訪問先 届け先 お届け先 Re Subject Location Premises
   Property Site 方書 但し書 摘要 用件 案件名 業務名称 委託名 作業先 設置先 供給先 お客様名
   お客さま名 ご使用者名 需要家名 保管場所の位置
+  点検先 巡回先 清掃先 勤務地
 `);
 
 /** Any short label that ends in one of these is a location label: 発生場所, 借用戸室. */

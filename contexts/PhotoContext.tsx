@@ -35,7 +35,7 @@ export function PhotoProvider({ children }: PropsWithChildren): ReactNode {
       void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
     });
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void photoLibrary.processPendingPhotos();
+      if (state === 'active') void photoLibrary.resume();
     });
     void photoLibrary.start();
     void captureService.start().then(photoLibrary.processPendingPhotos);

@@ -80,7 +80,7 @@ describe('reading', () => {
   });
 });
 
-it('downsizes at the next start when storage was full', async () => {
+it('downsizes on resume when storage was full', async () => {
   const { services, photoLibrary, containerId, addPage } = await startWithContainer();
   services.recognizer.pauseReads();
   await addPage(containerId, '請求書');
@@ -89,7 +89,7 @@ it('downsizes at the next start when storage was full', async () => {
   await photoLibrary.processPendingPhotos();
   services.disk.isFull = false;
 
-  await startPhotoRuntime(services);
+  await photoLibrary.resume();
 
   expect(services.photoStorage.maxDimensionsByFileName.size).toBe(1);
 });
@@ -135,6 +135,15 @@ describe('deleting', () => {
     await startPhotoRuntime(services);
 
     expect(await services.photoStorage.listFileNames()).toEqual([]);
+  });
+
+  it('keeps on resume the photos of an open draft that could not be stored', async () => {
+    const { services, photoLibrary, addAndReadPage } = await startPhotoRuntime();
+    await addAndReadPage(randomUUID(), '請求書');
+
+    await photoLibrary.resume();
+
+    expect(await services.photoStorage.listFileNames()).toHaveLength(1);
   });
 
   it.each([

@@ -4,7 +4,7 @@ import type { AppRuntime } from '../appRuntime';
 import type { Unsubscribe } from '../appServices';
 import { createTaskQueue } from '../createTaskQueue';
 import { JSON_LIST, queryCount } from '../database/bulkStatements';
-import { deleteExpiredPhotos, deletePhotos } from './photoDeletion';
+import { deleteExpiredPhotos, deleteOrphanedPhotos, deletePhotos } from './photoDeletion';
 import { applyReadPhotos, downsizeNextPhoto, readNextPhoto } from './processPhotos';
 
 export class PhotoLimitError extends RangeError {
@@ -15,8 +15,10 @@ export class PhotoLimitError extends RangeError {
 }
 
 export interface PhotoLibrary {
-  /** Deletes expired photos, then resumes the pending work. Never rejects. */
+  /** Deletes what an interrupted run left behind, then does the work of `resume`. Never rejects. */
   start(): Promise<void>;
+  /** Deletes expired photos and retries the pending work. Never rejects. */
+  resume(): Promise<void>;
   /** Stores the image that `takePicture` resolves to, and queues its reading. */
   addPhoto(containerId: string, takePicture: () => Promise<string>): Promise<void>;
   removePhoto(photoId: string): Promise<void>;
@@ -87,16 +89,24 @@ export function createPhotoLibrary(runtime: AppRuntime): PhotoLibrary {
     }
   }
 
+  async function resume(): Promise<void> {
+    // Nothing is lost by a failed deletion, and the next call repeats it.
+    await changePhotos(() => deleteExpiredPhotos(runtime)).catch(() => undefined);
+    undownsizableIds.clear();
+    await processPendingPhotos();
+  }
+
   return {
     start: async () => {
       await enqueueChange(async () => {
         await privateDatabase.runScript('PRAGMA secure_delete = ON');
-        await deleteExpiredPhotos(runtime);
+        await deleteOrphanedPhotos(runtime);
       }).catch(() => {
         // Nothing is lost by a failed clean-up, and the next start repeats it.
       });
-      await processPendingPhotos();
+      await resume();
     },
+    resume,
     addPhoto: async (containerId, takePicture) => {
       await changePhotos(() => storePhoto(containerId, takePicture));
       void processPendingPhotos();

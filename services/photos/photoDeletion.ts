@@ -1,7 +1,7 @@
 import type { AppRuntime } from '../appRuntime';
 import { JSON_LIST } from '../database/bulkStatements';
 import type { Database } from '../database/sqlTypes';
-import { selectRetainedContainerIds } from './photoRetention';
+import { listExpiredContainerIds, selectUnknownContainerIds } from './photoRetention';
 
 /** `secure_delete` overwrites deleted text in the pages, but the log has their earlier versions. */
 export function truncateWriteAheadLog(privateDatabase: Database): Promise<void> {
@@ -10,7 +10,7 @@ export function truncateWriteAheadLog(privateDatabase: Database): Promise<void> 
 
 /**
  * Deletes the rows and then the files, so that an interruption leaves only files without a row,
- * which `deleteExpiredPhotos` finds.
+ * which `deleteOrphanedPhotos` finds.
  */
 export async function deletePhotos(
   { privateDatabase, services }: AppRuntime,
@@ -34,19 +34,25 @@ export async function deletePhotos(
   await truncateWriteAheadLog(privateDatabase);
 }
 
-/** Deletes the photos that belong to no draft and no retained record, and files without a row. */
 export async function deleteExpiredPhotos(runtime: AppRuntime): Promise<void> {
+  const { register, services } = runtime;
+  const expiredIds = await listExpiredContainerIds(register.database, services.clock.now());
+  if (expiredIds.length > 0) await deletePhotos(runtime, 'containerId', expiredIds);
+}
+
+/**
+ * Deletes the photos of no draft and no record, and the files without a row. Call it only at
+ * start-up: later, a screen can hold a draft that could not be stored.
+ */
+export async function deleteOrphanedPhotos(runtime: AppRuntime): Promise<void> {
   const { privateDatabase, register, services } = runtime;
   // Drafts are excluded first: a record commits before its draft is deleted, so neither is missed.
   const ownerRows = await privateDatabase.query<{ containerId: string }>(
     'SELECT containerId FROM photos EXCEPT SELECT containerId FROM capture_drafts',
   );
   const ownerIds = ownerRows.map(({ containerId }) => containerId);
-  const retainedIds = new Set(
-    await selectRetainedContainerIds(register.database, ownerIds, services.clock.now()),
-  );
-  const expiredIds = ownerIds.filter((id) => !retainedIds.has(id));
-  await deletePhotos(runtime, 'containerId', expiredIds);
+  const unknownIds = await selectUnknownContainerIds(register.database, ownerIds);
+  await deletePhotos(runtime, 'containerId', unknownIds);
 
   const fileRows = await privateDatabase.query<{ fileName: string }>('SELECT fileName FROM photos');
   const referencedFileNames = new Set(fileRows.map(({ fileName }) => fileName));

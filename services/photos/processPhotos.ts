@@ -59,7 +59,7 @@ export async function downsizeNextPhoto(
     await services.photoStorage.downsizeFile(photo.fileName, MAX_PHOTO_DIMENSION);
     await privateDatabase.run('UPDATE photos SET isDownsized = 1 WHERE id = ?', [photo.id]);
   } catch {
-    // The full-size photo stays usable, and the next start tries again.
+    // The full-size photo stays usable, and `PhotoLibrary.resume` tries again.
     skippedIds.add(photo.id);
   }
   return true;

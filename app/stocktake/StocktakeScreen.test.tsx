@@ -56,15 +56,33 @@ describe('scan outcomes', () => {
     expect(screen.getByLabelText('Found 1')).toBeOnTheScreen();
   });
 
-  it('moves a container that belongs elsewhere to this shelf', async () => {
+  it('moves a container that belongs elsewhere to this shelf with one tap', async () => {
     const app = await openStocktake();
     await app.scanCode('D-000003');
 
     await tap('Move here, D-000003');
-    await tap('Move here');
 
     expect(screen.getByLabelText('Found 1')).toBeOnTheScreen();
     expect(await findRecord(app, 'D-000003')).toMatchObject({ shelf: 'Shelf 1' });
+  });
+
+  it('clears the position that a moved container had on its previous shelf', async () => {
+    const app = await openStocktake({ scopeName: /Shelf 2/ });
+    await app.scanCode('D-000001');
+
+    await tap('Move here, D-000001');
+
+    expect(await findRecord(app, 'D-000001')).toMatchObject({ shelf: 'Shelf 2', position: '' });
+  });
+
+  it('returns a moved container to its shelf and position with Undo', async () => {
+    const app = await openStocktake({ scopeName: /Shelf 2/ });
+    await app.scanCode('D-000001');
+    await tap('Move here, D-000001');
+
+    await tap('Undo');
+
+    expect(await findRecord(app, 'D-000001')).toMatchObject({ shelf: 'Shelf 1', position: 'Top' });
   });
 
   it('proposes the shelf of the previous match for a move within a whole site', async () => {
@@ -85,7 +103,6 @@ describe('scan outcomes', () => {
     await app.scanCode('D-000009');
 
     await tap('Register, D-000009');
-    await tap('Next');
     await tap('Save');
 
     expect(await screen.findByText('Newly registered')).toBeOnTheScreen();
@@ -169,6 +186,16 @@ describe('scanning', () => {
     await tap('Undo');
 
     expect(screen.getByLabelText('Remaining 2')).toBeOnTheScreen();
+  });
+
+  it("does not show the previous filter's rows while the next one loads", async () => {
+    const app = await openStocktake();
+    app.services.databases.interceptStatement = (sql) =>
+      sql.includes('stocktake_items_by_status') ? new Promise(() => {}) : undefined;
+
+    await tap('Found 0');
+
+    expect(screen.queryByText('D-000001')).not.toBeOnTheScreen();
   });
 
   it('keeps the screen awake until the stocktake is left', async () => {

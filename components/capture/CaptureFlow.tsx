@@ -111,6 +111,7 @@ export function CaptureFlow({
           previousContainerId={previousContainerId}
           refusal={submission.labelNoRefusal}
           onSubmit={steps.advance.run}
+          onLabelScanned={steps.submitScannedLabel.run}
           onOpenRecord={callbacks.onOpenRecord}
         />
       )}

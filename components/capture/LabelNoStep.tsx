@@ -21,6 +21,7 @@ interface LabelNoStepProps {
   previousContainerId?: string;
   refusal: LabelNoRefusal | null;
   onSubmit: () => void;
+  onLabelScanned: (labelNo: string) => void;
   onOpenRecord: (containerId: string) => void;
 }
 
@@ -29,16 +30,35 @@ export function LabelNoStep({
   previousContainerId,
   refusal,
   onSubmit,
+  onLabelScanned,
   onOpenRecord,
 }: LabelNoStepProps): ReactNode {
   const { t } = useTranslation();
-  const { draft, labelNoText, unusedPrintedLabelNo } = editor;
+  const { labelNoText, labelNoOffers } = editor;
+  const { prefilledLabelNo, unusedPrintedLabelNo } = labelNoOffers ?? {};
   const [isScanning, setIsScanning] = useState(false);
   const setLabelNoText = (text: string): void => editor.updateDraft({ labelNoText: text });
   const labelNo = parseLabelNo(labelNoText);
   const typedHint = labelNo && labelNo !== labelNoText ? labelNo : undefined;
-  const isPrefilled = draft.labelNoText === null && labelNo !== null;
+  const isPrefilled = labelNoText === prefilledLabelNo;
   const ownerId = refusal?.ownerId;
+
+  function renderOffer(
+    offeredLabelNo: string | null | undefined,
+    messageKey: 'usePrinted' | 'useNext',
+  ): ReactNode {
+    if (!offeredLabelNo || offeredLabelNo === labelNo) return null;
+    return (
+      <ChipRow isWrapping>
+        <Chip
+          isActive
+          icon="pricetag"
+          label={t(`capture.labelNo.${messageKey}`, { labelNo: offeredLabelNo })}
+          onPress={() => setLabelNoText(offeredLabelNo)}
+        />
+      </ChipRow>
+    );
+  }
 
   return (
     <ScreenScroll>
@@ -62,16 +82,10 @@ export function LabelNoStep({
           onPress={() => onOpenRecord(ownerId)}
         />
       )}
-      {unusedPrintedLabelNo && unusedPrintedLabelNo !== labelNo && (
-        <ChipRow isWrapping>
-          <Chip
-            isActive
-            icon="pricetag"
-            label={t('capture.labelNo.usePrinted', { labelNo: unusedPrintedLabelNo })}
-            onPress={() => setLabelNoText(unusedPrintedLabelNo)}
-          />
-        </ChipRow>
-      )}
+      {renderOffer(unusedPrintedLabelNo, 'usePrinted')}
+      {refusal &&
+        prefilledLabelNo !== unusedPrintedLabelNo &&
+        renderOffer(prefilledLabelNo, 'useNext')}
       <Button
         isLarge
         variant="outline"
@@ -83,7 +97,7 @@ export function LabelNoStep({
         <PreviousContainer containerId={previousContainerId} onOpenRecord={onOpenRecord} />
       )}
       {isScanning && (
-        <LabelScanOverlay onLabelScanned={setLabelNoText} onClose={() => setIsScanning(false)} />
+        <LabelScanOverlay onLabelScanned={onLabelScanned} onClose={() => setIsScanning(false)} />
       )}
     </ScreenScroll>
   );

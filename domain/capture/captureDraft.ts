@@ -21,7 +21,7 @@ export const captureDraftSchema = z.object({
   /** The id of the record that the draft becomes, so that its photos never change owner. */
   containerId: z.string(),
   step: z.enum(CAPTURE_STEPS),
-  /** `null` while the field follows the prefilled number. */
+  /** `null` while the field follows the prefilled number, which it does only on step 1. */
   labelNoText: z.string().nullable(),
   location: z.object({ site: z.string(), shelf: z.string(), position: z.string() }),
   edits: detailTextsSchema.partial(),
@@ -42,13 +42,15 @@ export interface DraftOutcome {
   undecidedReason: UndecidedReason | null;
 }
 
+/** A draft that has its number starts at the location. */
 export function createCaptureDraft(
   containerId: string,
   { site, shelf }: Pick<ContainerLocation, 'site' | 'shelf'>,
   labelNoText: string | null = null,
 ): CaptureDraft {
   const location = { site, shelf, position: '' };
-  return { containerId, step: 'labelNo', labelNoText, location, edits: {}, lines: [] };
+  const step = labelNoText === null ? 'labelNo' : 'location';
+  return { containerId, step, labelNoText, location, edits: {}, lines: [] };
 }
 
 /** Moving between steps is not input. */

@@ -6,7 +6,7 @@ import { usePhotoServices } from '@/contexts/PhotoContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { CaptureDraft } from '@/domain/capture/captureDraft';
 import { type ContainerLocation, locationSchema } from '@/domain/containers/container';
-import { findLabelNoOffers } from '@/services/capture/captureLabelNos';
+import { findLabelNoOffers, type LabelNoOffers } from '@/services/capture/captureLabelNos';
 
 import { type ReadPhotoSuggestions, usePhotoSuggestions } from '../photos/usePhotos';
 import { useRegisterQuery } from '../useRegisterQuery';
@@ -20,7 +20,7 @@ export interface DraftEditor {
   labelNoText: string;
   /** Whether `labelNoText` is still waiting for the prefilled number. */
   isLabelNoPending: boolean;
-  unusedPrintedLabelNo: string | null;
+  labelNoOffers: LabelNoOffers | undefined;
   locationForm: UseFormReturn<ContainerLocation>;
   suggestions: ReadPhotoSuggestions;
 }
@@ -63,7 +63,7 @@ export function useCaptureDraft(initialDraft: CaptureDraft): DraftEditor {
       })),
     labelNoText: draft.labelNoText ?? offers?.prefilledLabelNo ?? '',
     isLabelNoPending: isPending && draft.labelNoText === null,
-    unusedPrintedLabelNo: offers?.unusedPrintedLabelNo ?? null,
+    labelNoOffers: offers,
     locationForm,
     suggestions: usePhotoSuggestions(containerId),
   };

@@ -18,13 +18,15 @@ export interface CaptureSteps {
   selectStep(stepIndex: number): void;
   /** Validates the current step and goes to the next. */
   advance: Action<[]>;
+  /** Fills step 1 with a scanned number, and advances when it is valid. */
+  submitScannedLabel: Action<[string]>;
   /** Whether advancing from the current step opens the camera. */
   isCameraNext: boolean;
   isCameraRequested: boolean;
 }
 
 export function useCaptureSteps(
-  { draft, updateDraft }: DraftEditor,
+  { draft, updateDraft, labelNoText }: DraftEditor,
   { validateLabelNo, validateLocation }: DraftSubmission,
 ): CaptureSteps {
   const { permission } = useCameraPermission();
@@ -36,12 +38,23 @@ export function useCaptureSteps(
   function openStep(targetIndex: number, opensCamera: boolean): void {
     Keyboard.dismiss();
     setIsCameraRequested(opensCamera);
-    updateDraft({ step: CAPTURE_STEPS[targetIndex] ?? draft.step });
+    updateDraft((current) => ({
+      step: CAPTURE_STEPS[targetIndex] ?? current.step,
+      // The label may already be on the container, so a moving prefill must not replace its number.
+      labelNoText: current.labelNoText ?? (labelNoText || null),
+    }));
   }
 
   const advance = useAction(async () => {
-    const isValid = await (draft.step === 'labelNo' ? validateLabelNo() : validateLocation());
+    const isValid = await (draft.step === 'labelNo'
+      ? validateLabelNo(labelNoText)
+      : validateLocation());
     if (isValid) openStep(stepIndex + 1, isCameraNext);
+  });
+
+  const submitScannedLabel = useAction(async (labelNo: string) => {
+    updateDraft({ labelNoText: labelNo });
+    if (await validateLabelNo(labelNo)) openStep(CAPTURE_STEPS.indexOf('location'), false);
   });
 
   const isFocused = useIsFocused();
@@ -55,6 +68,7 @@ export function useCaptureSteps(
     stepIndex,
     selectStep: (targetIndex) => openStep(targetIndex, false),
     advance,
+    submitScannedLabel,
     isCameraNext,
     isCameraRequested,
   };

@@ -28,7 +28,8 @@ export interface DraftCallbacks {
 
 /** A failed validation opens the step that has the error. */
 export interface DraftSubmission {
-  validateLabelNo(): Promise<string | null>;
+  /** Resolves to the number that `text` means, or to `null` when it is refused. */
+  validateLabelNo(text: string): Promise<string | null>;
   validateLocation(): Promise<boolean>;
   /** Validates every step, and resolves to the number, or to `null` when one is invalid. */
   validateDraft(): Promise<string | null>;
@@ -52,23 +53,24 @@ export function useDraftSubmission(
     onOpenRecord(containerId);
   });
 
-  function refuseLabelNo(message: string, ownerId?: string): null {
+  function refuseLabelNo(text: string, message: string, ownerId?: string): null {
     system.triggerHaptic('error');
-    setRefusal({ labelNoText, message, ownerId });
+    setRefusal({ labelNoText: text, message, ownerId });
     updateDraft({ step: 'labelNo' });
     return null;
   }
 
-  function refuseUsedLabelNo(error: unknown): null {
+  function refuseUsedLabelNo(text: string, error: unknown): null {
     if (!(error instanceof LabelNoInUseError)) throw error;
-    return refuseLabelNo(formatErrorMessage(error, t), error.owner.id);
+    return refuseLabelNo(text, formatErrorMessage(error, t), error.owner.id);
   }
 
-  async function validateLabelNo(): Promise<string | null> {
+  async function validateLabelNo(text: string): Promise<string | null> {
     setRefusal(null);
-    const labelNo = parseLabelNo(labelNoText);
-    if (!labelNo) return refuseLabelNo(t('common.validation.invalidLabelNo'));
-    return (await checkLabelNo(labelNo).catch(refuseUsedLabelNo)) ? labelNo : null;
+    const labelNo = parseLabelNo(text);
+    if (!labelNo) return refuseLabelNo(text, t('common.validation.invalidLabelNo'));
+    const isAccepted = await checkLabelNo(labelNo).catch((error) => refuseUsedLabelNo(text, error));
+    return isAccepted ? labelNo : null;
   }
 
   async function validateLocation(): Promise<boolean> {
@@ -86,7 +88,7 @@ export function useDraftSubmission(
   }
 
   async function validateDraft(): Promise<string | null> {
-    const labelNo = await validateLabelNo();
+    const labelNo = await validateLabelNo(labelNoText);
     return labelNo && (await validateLocation()) && validateDetails() ? labelNo : null;
   }
 
@@ -96,7 +98,7 @@ export function useDraftSubmission(
     const record = buildDraftRecord(draft, suggestions, { labelNo, undecidedReason });
     const container = await captureService
       .saveRecord(draft, record, suggestions.readPhotoIds)
-      .catch(refuseUsedLabelNo);
+      .catch((error) => refuseUsedLabelNo(labelNoText, error));
     if (!container) return;
     system.triggerHaptic('success');
     onSaved(container);

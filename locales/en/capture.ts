@@ -12,6 +12,7 @@ export const capture = {
     prefilledHint: 'The next unused number. You can change it.',
     scan: 'Scan a label',
     usePrinted: 'Use printed label {{labelNo}}',
+    useNext: 'Use next number {{labelNo}}',
     openOwner: 'Open that record',
     deletedTitle: '{{labelNo}} belongs to a deleted record',
     restore: 'Restore that record',

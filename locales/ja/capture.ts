@@ -15,6 +15,7 @@ export const capture: JapaneseMessages<typeof english> = {
     prefilledHint: '次の未使用番号です。変更もできます。',
     scan: 'ラベルを読み取る',
     usePrinted: '印刷済みの {{labelNo}} を使う',
+    useNext: '次の番号 {{labelNo}} を使う',
     openOwner: 'その箱を開く',
     deletedTitle: '{{labelNo}} は削除済みの箱の番号です',
     restore: 'その箱を復元する',

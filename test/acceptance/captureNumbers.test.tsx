@@ -50,7 +50,6 @@ async function registerScannedLabel(app: RenderedApp, labelNo: string) {
   await tap('Scan a label');
   await app.scanCode(labelNo);
   await tap(`Register ${labelNo}`);
-  await tap('Next');
 }
 
 it('saves a typed short number in its full form', async () => {
@@ -70,14 +69,71 @@ it('explains a number that cannot be read', async () => {
   expect(screen.getByText('Enter a number such as D-000123 or 123.')).toBeOnTheScreen();
 });
 
-it('fills the number from a scanned label', async () => {
+describe('a label scanned in step 1', () => {
+  async function scanLabel(labelNo: string) {
+    const app = await renderApp({
+      seed: (register) => addContainer(register, { title: 'Leases' }),
+    });
+    await openTab('Capture');
+    await tap('Scan a label');
+    await app.scanCode(labelNo);
+    return app;
+  }
+
+  it('fills the number and goes on to the location', async () => {
+    const app = await scanLabel('D-000042');
+
+    await saveAtSite();
+
+    expect((await readRecords(app))[1]).toMatchObject({ labelNo: 'D-000042' });
+  });
+
+  it('is refused at once when it is in use', async () => {
+    await scanLabel('D-000001');
+
+    expect(screen.getByText('Number already used by Leases')).toBeOnTheScreen();
+  });
+});
+
+it('keeps the accepted number when printing moves the next one', async () => {
   const app = await renderApp();
+  await startCapture();
+  await openTab('Settings');
+  await tap(/^Print labels/);
+  await fillField('Start number', '100');
+  await tap('Print D-000100 to D-000164');
   await openTab('Capture');
-  await tap('Scan a label');
 
-  await app.scanCode('D-000042');
+  await tap('Save');
 
-  expect(getFieldValue('Number')).toBe('D-000042');
+  expect(await readRecords(app)).toMatchObject([{ labelNo: 'D-000001' }]);
+});
+
+it('offers the next number after a refusal', async () => {
+  await renderApp({ seed: (register) => addContainer(register) });
+  await enterLabelNo('1');
+
+  await tap('Use next number D-000002');
+
+  expect(getFieldValue('Number')).toBe('D-000002');
+});
+
+it('prefills the number that Settings has reset', async () => {
+  await renderApp({
+    seed: async (register) => {
+      const { id } = await addContainer(register, { labelNo: 'D-000900' });
+      await editContainer(register, id, { labelNo: 'D-000009' });
+    },
+  });
+  await openTab('Capture');
+  expect(getFieldValue('Number')).toBe('D-000901');
+
+  await openTab('Settings');
+  await tap(/^Next number/);
+  await tap('Reset');
+  await openTab('Capture');
+
+  expect(getFieldValue('Number')).toBe('D-000010');
 });
 
 it('asks once about a number far ahead of the next one', async () => {

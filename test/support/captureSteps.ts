@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SAMPLE_PAGES } from '@/dev/samplePages/samplePages';
 import { selectLiveLines } from '@/domain/capture/draftLines';
@@ -6,12 +6,9 @@ import { listInventoryLines } from '@/services/containers/containerQueries';
 import { selectEntities } from '@/services/register/entityTables';
 
 import type { PageContent } from './fakes/FakeCamera';
-import { advanceTime, type RenderedApp } from './renderApp';
+import { advanceTime, createUser, type RenderedApp } from './renderApp';
 
-// The same settings as `renderApp`'s user, so that a step needs no `app` argument.
-const user = userEvent.setup({
-  advanceTimers: (delayMs) => act(() => jest.advanceTimersByTimeAsync(delayMs)),
-});
+const user = createUser();
 
 /** A render can start a query whose result starts another, and each needs its own act(). */
 async function settleScreen() {

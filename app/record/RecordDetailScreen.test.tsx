@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { ContainerValues } from '@/domain/containers/container';
 import { changeContainer, type NewContainer } from '@/domain/containers/containerChanges';
+import { DAY_MS } from '@/domain/time/durations';
+import { DELETED_PHOTO_RETENTION_DAYS } from '@/services/photos/photoRetention';
 import {
   fillField,
   getFieldValue,
@@ -205,6 +207,15 @@ describe('status', () => {
     });
   });
 
+  it('is confirmed with one tap when it has a heading and nothing to suggest', async () => {
+    const app = await renderRecord({ status: 'undecided', undecidedReason: 'other' });
+    await photographPages(app, LEASE_PAGE);
+
+    await tap('Confirm');
+
+    expect(await readRecord(app)).toMatchObject({ status: 'confirmed', title: '建物賃貸借契約書' });
+  });
+
   it('loses the reason and the default heading when it is confirmed', async () => {
     const app = await renderRecord({ status: 'undecided', undecidedReason: 'other' });
     await tap(/^Status:/);
@@ -245,6 +256,18 @@ it('deletes after a confirmation, and offers Undo', async () => {
   await tap('Undo');
 
   expect(await readRecord(app)).toMatchObject({ deleted: false });
+});
+
+it('deletes the expired photos of a deleted record without a restart', async () => {
+  const app = await renderRecord();
+  await photographPages(app, LEASE_PAGE);
+  await selectAction('Delete record');
+  await tap('Delete');
+  app.services.clock.advanceTime(DELETED_PHOTO_RETENTION_DAYS * DAY_MS);
+
+  await app.setAppState('active');
+
+  expect(await app.services.photoStorage.listFileNames()).toEqual([]);
 });
 
 describe('a change from another device', () => {

@@ -115,7 +115,7 @@ export function InventoryList<Line extends ListedLine>({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.row, paddingBottom: SPACING.xs },
+  header: { gap: SPACING.sm },
   titleRow: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   count: { flex: 1, marginLeft: SPACING.sm },
   footer: { gap: SPACING.row, paddingTop: SPACING.lg },

@@ -15,7 +15,6 @@ import { Button } from '../ui/Button';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 const SHUTTER_SIZE = 76;
-const THUMBNAIL_SIZE = { width: 45, height: 60 };
 
 interface PhotoCameraProps {
   containerId: string;
@@ -69,7 +68,6 @@ export function PhotoCamera({
             <PhotoThumbnail
               photo={lastPhoto}
               index={photos.length - 1}
-              size={THUMBNAIL_SIZE}
               onPress={() => onSelect(photos.length - 1)}
             />
           )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, View } from 'react-native';
 
-import { BAR_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/layout';
+import { BAR_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles, useColors } from '@/contexts/ThemeContext';
 import type { Photo } from '@/services/photos/photoQueries';
 
@@ -37,10 +37,10 @@ export function PhotoStrip(props: PhotoStripProps): ReactNode {
         pressed && styles.pressed,
       ]}
     >
-      <Icon name="camera-outline" size={28} color={colors.primary.text} />
+      <Icon name="camera-outline" size={24} color={colors.primary.text} />
       {isEmpty ? (
         <View style={styles.lines}>
-          <AppText variant="rowTitle" tone="primary">
+          <AppText variant="label" tone="primary">
             {emptyTitle}
           </AppText>
           <AppText variant="caption" tone="muted">
@@ -48,12 +48,7 @@ export function PhotoStrip(props: PhotoStripProps): ReactNode {
           </AppText>
         </View>
       ) : (
-        <AppText
-          variant="caption"
-          tone="primary"
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          style={styles.tileLabel}
-        >
+        <AppText variant="caption" tone="primary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {t('capture.photos.add')}
         </AppText>
       )}
@@ -88,9 +83,25 @@ const useStyles = createThemedStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.primary.accent,
   },
-  wideButton: { flexDirection: 'row', gap: SPACING.row, padding: SPACING.row },
-  tileButton: { ...THUMBNAIL_SIZE, justifyContent: 'center', gap: SPACING.xs },
+  wideButton: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.row,
+    paddingVertical: SPACING.sm,
+  },
+  tileButton: {
+    height: THUMBNAIL_SIZE.height,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+  },
   pressed: { backgroundColor: colors.primary.tint },
-  lines: { flex: 1 },
-  tileLabel: { textAlign: 'center' },
+  lines: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
 }));

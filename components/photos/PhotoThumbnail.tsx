@@ -10,21 +10,15 @@ import type { Photo } from '@/services/photos/photoQueries';
 import { Icon } from '../ui/Icon';
 import { PhotoImage } from './PhotoImage';
 
-export const THUMBNAIL_SIZE = { width: 72, height: 96 } as const;
+export const THUMBNAIL_SIZE = { width: 54, height: 72 } as const;
 
 interface PhotoThumbnailProps {
   photo: Photo;
   index: number;
   onPress: () => void;
-  size?: { width: number; height: number };
 }
 
-export function PhotoThumbnail({
-  photo,
-  index,
-  onPress,
-  size = THUMBNAIL_SIZE,
-}: PhotoThumbnailProps): ReactNode {
+export function PhotoThumbnail({ photo, index, onPress }: PhotoThumbnailProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -33,7 +27,7 @@ export function PhotoThumbnail({
       aria-label={t('capture.photos.photo', { number: index + 1 })}
       aria-busy={photo.readState === 'unread'}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.thumbnail, size, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.thumbnail, pressed && styles.pressed]}
     >
       <PhotoImage photo={photo} contentFit="cover" style={StyleSheet.absoluteFill} />
       {photo.readState !== 'read' && (
@@ -51,6 +45,7 @@ export function PhotoThumbnail({
 
 const useStyles = createThemedStyles((colors) => ({
   thumbnail: {
+    ...THUMBNAIL_SIZE,
     overflow: 'hidden',
     borderRadius: RADIUS.control,
     borderWidth: 1,

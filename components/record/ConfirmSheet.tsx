@@ -4,35 +4,29 @@ import { View } from 'react-native';
 
 import { formatDetailTexts, listFilledFields } from '@/domain/capture/detailFields';
 import type { PhotoSuggestions } from '@/domain/capture/photoSuggestions';
-import { getSuggestedChanges } from '@/domain/capture/recordSuggestions';
-import { getManualFields } from '@/domain/containers/container';
-import type { ContainerWithLines } from '@/hooks/record/useContainer';
-import { useUnaddedLines } from '@/hooks/record/useUnaddedLines';
-import type { Confirmation } from '@/services/capture/recordCommands';
+import { type Container, getManualFields } from '@/domain/containers/container';
+import type { RecordConfirmation } from '@/hooks/record/useRecordConfirmation';
 
 import { InventoryRow } from '../capture/InventoryRow';
 import { AppText } from '../ui/AppText';
 import { DetailSheet } from './DetailSheet';
 
 interface ConfirmSheetProps {
-  record: ContainerWithLines;
-  suggestions: PhotoSuggestions;
-  onConfirm: (confirmation: Confirmation) => Promise<void>;
+  container: Container;
+  candidates: PhotoSuggestions['candidates'];
+  confirmation: RecordConfirmation;
   onClose: () => void;
 }
 
 /** Shows what an undecided record becomes, with its photos' suggestions filled in. */
 export function ConfirmSheet({
-  record,
-  suggestions,
-  onConfirm,
+  container,
+  candidates,
+  confirmation,
   onClose,
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { container } = record;
-  const { values, candidates } = suggestions;
-  const changes = getSuggestedChanges(container, values);
-  const lineTexts = useUnaddedLines(record, suggestions.lineTexts);
+  const { changes, lineTexts, confirmRecord } = confirmation;
 
   return (
     <DetailSheet
@@ -42,7 +36,7 @@ export function ConfirmSheet({
       candidates={candidates}
       manualFields={getManualFields(container)}
       suggestedFields={listFilledFields(changes)}
-      onSave={(manualValues) => onConfirm({ values, lineTexts, manualValues })}
+      onSave={confirmRecord}
       onClose={onClose}
     >
       {lineTexts.length > 0 && <AppText variant="label">{t('record.confirmLines')}</AppText>}

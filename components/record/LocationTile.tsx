@@ -21,7 +21,7 @@ export function LocationTile({ location, onPress }: LocationTileProps): ReactNod
   const styles = useStyles();
   const colors = useColors();
   const label = t('common.fields.location');
-  const { site, shelf, position } = location;
+  const parts = [location.site, location.shelf, location.position].filter(Boolean);
 
   return (
     <Card
@@ -36,14 +36,17 @@ export function LocationTile({ location, onPress }: LocationTileProps): ReactNod
         </AppText>
         {onPress && <Icon name="create-outline" size={18} />}
       </View>
-      <AppText variant="title">{site}</AppText>
       <View style={styles.parts}>
-        {[shelf, position].filter(Boolean).map((part, index) => (
+        {parts.map((part, index) => (
           <View key={index} style={styles.part}>
-            {index > 0 && <Icon name="chevron-forward" size={18} />}
-            <AppText variant="title" tone="primary" style={styles.partText}>
+            <AppText
+              variant="title"
+              tone={index === 0 ? 'default' : 'primary'}
+              style={styles.partText}
+            >
               {part}
             </AppText>
+            {index < parts.length - 1 && <Icon name="chevron-forward" size={18} />}
           </View>
         ))}
       </View>
@@ -52,7 +55,12 @@ export function LocationTile({ location, onPress }: LocationTileProps): ReactNod
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: { padding: SPACING.row, borderLeftWidth: 3, borderLeftColor: colors.primary.accent },
+  tile: {
+    paddingHorizontal: SPACING.row,
+    paddingVertical: SPACING.sm,
+    borderLeftWidth: 3,
+    borderLeftColor: colors.primary.accent,
+  },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flex: 1 },
   // A part moves to the next line whole, instead of breaking inside a word.

@@ -6,6 +6,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { usePhotoSuggestions } from '@/hooks/photos/usePhotos';
 import type { ContainerWithLines } from '@/hooks/record/useContainer';
 import { useRecordActions } from '@/hooks/record/useRecordActions';
+import { useRecordConfirmation } from '@/hooks/record/useRecordConfirmation';
 import { useRecordInventory } from '@/hooks/record/useRecordInventory';
 import { useAction } from '@/hooks/useAction';
 import { useTimestampFormat } from '@/hooks/useTimestampFormat';
@@ -39,6 +40,7 @@ export function RecordDetail({ record, onBack, onReprint }: RecordDetailProps): 
   const suggestions = usePhotoSuggestions(container.id);
   const inventory = useRecordInventory(record, openedAt);
   const actions = useRecordActions(container, onBack);
+  const confirmation = useRecordConfirmation(record, suggestions, () => setSheetName('confirm'));
   const saveCandidate = useAction(actions.saveChanges);
 
   return (
@@ -59,7 +61,7 @@ export function RecordDetail({ record, onBack, onReprint }: RecordDetailProps): 
         <RecordFooter
           container={container}
           actions={actions}
-          onConfirm={() => setSheetName('confirm')}
+          onConfirm={confirmation.request.run}
         />
       }
     >
@@ -105,9 +107,10 @@ export function RecordDetail({ record, onBack, onReprint }: RecordDetailProps): 
       {sheetName && (
         <RecordSheet
           name={sheetName}
-          record={record}
-          suggestions={suggestions}
+          container={container}
+          candidates={suggestions.candidates}
           actions={actions}
+          confirmation={confirmation}
           onChangeSheet={setSheetName}
           onReprint={() => onReprint(labelNo)}
         />

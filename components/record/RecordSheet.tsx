@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDetailTexts } from '@/domain/capture/detailFields';
+import type { PhotoSuggestions } from '@/domain/capture/photoSuggestions';
 import {
+  type Container,
   getManualFields,
   UNDECIDED_REASONS,
   type UndecidedReason,
 } from '@/domain/containers/container';
-import type { ReadPhotoSuggestions } from '@/hooks/photos/usePhotos';
-import type { ContainerWithLines } from '@/hooks/record/useContainer';
 import type { RecordActions } from '@/hooks/record/useRecordActions';
+import type { RecordConfirmation } from '@/hooks/record/useRecordConfirmation';
 
 import { REASON_ICONS } from '../containers/reasonIcons';
 import { ChoiceSheet } from '../ui/ChoiceSheet';
@@ -26,9 +27,10 @@ export type RecordSheetName = RecordField | 'labelNo' | 'confirm' | 'menu';
 
 interface RecordSheetProps {
   name: RecordSheetName;
-  record: ContainerWithLines;
-  suggestions: ReadPhotoSuggestions;
+  container: Container;
+  candidates: PhotoSuggestions['candidates'];
   actions: RecordActions;
+  confirmation: RecordConfirmation;
   /** `null` closes the sheet. */
   onChangeSheet: (name: RecordSheetName | null) => void;
   onReprint: () => void;
@@ -36,9 +38,8 @@ interface RecordSheetProps {
 
 /** The one sheet that is open on Record detail. */
 export function RecordSheet(props: RecordSheetProps): ReactNode {
-  const { name, record, suggestions, actions, onChangeSheet, onReprint } = props;
+  const { name, container, candidates, actions, confirmation, onChangeSheet, onReprint } = props;
   const { t } = useTranslation();
-  const { container } = record;
   const closeSheet = (): void => onChangeSheet(null);
 
   function closeAndRun(run: () => void): void {
@@ -48,7 +49,7 @@ export function RecordSheet(props: RecordSheetProps): ReactNode {
 
   function selectStatus(reason: UndecidedReason | null): void {
     if (reason) void actions.markUndecided.run(reason);
-    else if (container.status === 'undecided') onChangeSheet('confirm');
+    else if (container.status === 'undecided') void confirmation.request.run();
   }
 
   switch (name) {
@@ -107,11 +108,9 @@ export function RecordSheet(props: RecordSheetProps): ReactNode {
     case 'confirm':
       return (
         <ConfirmSheet
-          record={record}
-          suggestions={suggestions}
-          onConfirm={(confirmation) =>
-            actions.confirmRecord(confirmation, suggestions.readPhotoIds)
-          }
+          container={container}
+          candidates={candidates}
+          confirmation={confirmation}
           onClose={closeSheet}
         />
       );
@@ -122,7 +121,7 @@ export function RecordSheet(props: RecordSheetProps): ReactNode {
           title={t('record.editTitle', { labelNo: container.labelNo })}
           fields={[name]}
           baseTexts={formatDetailTexts(container)}
-          candidates={suggestions.candidates}
+          candidates={candidates}
           manualFields={getManualFields(container)}
           suggestedFields={[]}
           onSave={actions.saveChanges}

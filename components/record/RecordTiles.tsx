@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import {
-  DETAIL_TEXT_FIELDS,
-  type DetailTextField,
-  formatDateSpan,
-} from '@/domain/capture/detailFields';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { type DetailTextField, formatDateSpan } from '@/domain/capture/detailFields';
 import type { PhotoSuggestions } from '@/domain/capture/photoSuggestions';
 import { isSuggestedAfter } from '@/domain/capture/recordSuggestions';
 import type { Container, SuggestedField } from '@/domain/containers/container';
@@ -18,7 +15,6 @@ import { formatTitle } from '@/locales/formatMessages';
 import { CandidateChips } from '../capture/CandidateChips';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
-import { MenuGroup } from '../ui/MenuGroup';
 import { LocationTile } from './LocationTile';
 import { ValueTile } from './ValueTile';
 
@@ -44,6 +40,7 @@ interface RecordTilesProps {
 export function RecordTiles(props: RecordTilesProps): ReactNode {
   const { container, candidates, openedAt, onEdit, onSelectCandidate } = props;
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatDate } = useTimestampFormat();
   const formatEraDate = useEraDate();
   const isUndecided = container.status === 'undecided';
@@ -69,7 +66,7 @@ export function RecordTiles(props: RecordTilesProps): ReactNode {
   function renderTextTile(field: DetailTextField): ReactNode {
     const value = container[field];
     return (
-      <View key={field}>
+      <View style={styles.cell}>
         {renderTile(field, field === 'title' && value ? formatTitle(value, t) : value)}
         {candidates && !container.deleted && (
           <View style={styles.chips}>
@@ -88,40 +85,48 @@ export function RecordTiles(props: RecordTilesProps): ReactNode {
   return (
     <View style={styles.tiles}>
       <LocationTile location={container} onPress={getEditHandler('location')} />
-      <MenuGroup>
-        {DETAIL_TEXT_FIELDS.map(renderTextTile)}
-        {renderTile(
-          'dateSpan',
-          formatDateSpan(container),
-          formatDateSpan(container, formatEraDate),
-        )}
-      </MenuGroup>
-      <View style={styles.row}>
-        <Card style={styles.halfTile}>
-          <ValueTile
-            icon={isUndecided ? 'flag-outline' : 'checkmark-circle-outline'}
-            tone={isUndecided ? 'warning' : 'success'}
-            label={t('common.fields.status')}
-            value={t(`common.statuses.${container.status}`)}
-            onPress={getEditHandler('status')}
-          />
-        </Card>
-        <Card style={styles.halfTile}>
-          <ValueTile
-            icon="eye-outline"
-            label={t('record.lastSeen')}
-            value={container.lastSeenAt ? formatDate(container.lastSeenAt) : ''}
-            placeholder={t('record.neverSeen')}
-          />
-        </Card>
-      </View>
+      <Card style={styles.grid}>
+        {renderTextTile('title')}
+        <View style={styles.row}>
+          {renderTextTile('docType')}
+          {renderTextTile('propertyName')}
+        </View>
+        <View style={styles.cell}>
+          {renderTile(
+            'dateSpan',
+            formatDateSpan(container),
+            formatDateSpan(container, formatEraDate),
+          )}
+        </View>
+        <View style={styles.row}>
+          <View style={styles.cell}>
+            <ValueTile
+              icon={isUndecided ? 'flag-outline' : 'checkmark-circle-outline'}
+              tone={isUndecided ? 'warning' : 'success'}
+              label={t('common.fields.status')}
+              value={t(`common.statuses.${container.status}`)}
+              onPress={getEditHandler('status')}
+            />
+          </View>
+          <View style={styles.cell}>
+            <ValueTile
+              icon="eye-outline"
+              label={t('record.lastSeen')}
+              value={container.lastSeenAt ? formatDate(container.lastSeenAt) : ''}
+              placeholder={t('record.neverSeen')}
+            />
+          </View>
+        </View>
+      </Card>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   tiles: { gap: SPACING.sm },
+  // The gaps show the grid's colour as lines, wherever a row wraps.
+  grid: { overflow: 'hidden', gap: StyleSheet.hairlineWidth, backgroundColor: colors.border },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: StyleSheet.hairlineWidth },
+  cell: { flexGrow: 1, minWidth: '49%', maxWidth: '100%', backgroundColor: colors.card },
   chips: { paddingHorizontal: SPACING.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  halfTile: { flexGrow: 1, flexBasis: 'auto', minWidth: 130, overflow: 'hidden' },
-});
+}));

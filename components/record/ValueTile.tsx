@@ -23,7 +23,7 @@ interface ValueTileProps {
   onPress?: () => void;
 }
 
-/** One field of a record. Put it in a `Card` or a `MenuGroup`. */
+/** One field of a record, in a cell of `RecordTiles`. */
 export function ValueTile(props: ValueTileProps): ReactNode {
   const { icon, label, value, detail, tone, isManual, isHighlighted, onPress } = props;
   const { t } = useTranslation();
@@ -44,39 +44,35 @@ export function ValueTile(props: ValueTileProps): ReactNode {
         pressed && styles.pressed,
       ]}
     >
-      <Icon name={icon} color={tone && colors[tone].text} />
-      <View style={styles.lines}>
-        <View style={styles.labelRow}>
-          <AppText variant="caption" tone={captionTone} style={styles.label}>
-            {label}
-          </AppText>
-          {isManual && <Badge label={t('common.manual')} />}
-        </View>
-        <AppText variant={value ? 'rowTitle' : 'body'} tone={value ? tone : 'muted'}>
-          {valueText}
+      <View style={styles.labelRow}>
+        <Icon name={icon} size={16} color={tone && colors[tone].text} />
+        <AppText variant="caption" tone={captionTone} style={styles.label}>
+          {label}
         </AppText>
-        {detail ? (
-          <AppText variant="caption" tone={captionTone}>
-            {detail}
-          </AppText>
-        ) : null}
+        {isManual && (
+          <View style={styles.badge}>
+            <Badge label={t('common.manual')} />
+          </View>
+        )}
       </View>
+      <AppText variant={value ? 'rowTitle' : 'body'} tone={value ? tone : 'muted'}>
+        {valueText}
+      </AppText>
+      {detail ? (
+        <AppText variant="caption" tone={captionTone}>
+          {detail}
+        </AppText>
+      ) : null}
     </Pressable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.row,
-    paddingHorizontal: SPACING.row,
-    paddingVertical: SPACING.sm,
-  },
+  tile: { flexGrow: 1, paddingHorizontal: SPACING.row, paddingVertical: SPACING.sm },
   highlighted: { backgroundColor: colors.primary.tint },
   pressed: { backgroundColor: colors.pressed },
-  lines: { flex: 1 },
-  labelRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flexShrink: 1 },
+  // The badge overlaps the padding, so that the values of tiles in one row stay level.
+  badge: { marginVertical: -SPACING.xs },
 }));

@@ -49,8 +49,10 @@ export function getSuggestedChanges(
     const dates = [container.yearFrom, container.yearTo, suggested.yearFrom, suggested.yearTo]
       .filter((date) => date !== null)
       .sort();
-    changes.yearFrom = dates[0];
-    changes.yearTo = dates.at(-1);
+    const [yearFrom, yearTo] = [dates[0], dates.at(-1)];
+    if (yearFrom !== container.yearFrom || yearTo !== container.yearTo) {
+      return { ...changes, yearFrom, yearTo };
+    }
   }
   return changes;
 }

@@ -40,17 +40,20 @@ export function usePhotoSuggestions(containerId: string): ReadPhotoSuggestions {
   const readPhotos = usePhotoQuery(containerId, selectReadPhotos).data;
   const hasPhotos = usePhotoQuery(containerId, (photos) => photos.length > 0).data ?? false;
   // Listing the names scans an index of the whole register, which most records never need.
-  const { data: knownNames } = useRegisterQuery(['propertyNames', hasPhotos], async (database) =>
-    hasPhotos ? (await countFieldValues(database, 'propertyName')).map(({ value }) => value) : [],
+  const { data: knownNames, isPending } = useRegisterQuery(
+    ['propertyNames', hasPhotos],
+    async (database) =>
+      hasPhotos ? (await countFieldValues(database, 'propertyName')).map(({ value }) => value) : [],
   );
 
   return useMemo(() => {
-    const photos = readPhotos ?? [];
+    // Waiting for the names avoids analysing every page twice.
+    const photos = isPending ? [] : (readPhotos ?? []);
     const pageTexts = photos.map(({ ocrText }) => ocrText);
     return {
       ...collectSuggestions(pageTexts, knownNames),
       readPhotoIds: photos.map(({ id }) => id),
       lastTakenAt: photos.at(-1)?.takenAt ?? '',
     };
-  }, [readPhotos, knownNames]);
+  }, [readPhotos, knownNames, isPending]);
 }

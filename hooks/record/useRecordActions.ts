@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePhotoServices } from '@/contexts/PhotoContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Container, ContainerValues, UndecidedReason } from '@/domain/containers/container';
-import {
-  type Confirmation,
-  confirmContainer,
-  markContainerUndecided,
-} from '@/services/capture/recordCommands';
+import { markContainerUndecided } from '@/services/capture/recordCommands';
 import { markContainersSeen, updateContainers } from '@/services/containers/containerCommands';
 import { requestConfirmation } from '@/stores/dialogStore';
 import { showToast } from '@/stores/toasts';
@@ -20,8 +15,6 @@ import { useUndoToast } from '../useUndoToast';
 export interface RecordActions {
   /** Writes only `changes`, so that a concurrent change of another field is kept. */
   saveChanges(changes: Partial<ContainerValues>): Promise<void>;
-  /** `readPhotoIds` are the photos whose suggestions `confirmation` has. */
-  confirmRecord(confirmation: Confirmation, readPhotoIds: readonly string[]): Promise<void>;
   markUndecided: Action<[UndecidedReason]>;
   markSeen: Action<[]>;
   deleteRecord: Action<[]>;
@@ -33,7 +26,6 @@ export function useRecordActions(container: Container, onDeleted: () => void): R
   const { id, labelNo } = container;
   const { t } = useTranslation();
   const { register, services } = useRuntime();
-  const { photoLibrary } = usePhotoServices();
   const showUndoToast = useUndoToast();
   const { restoreContainer, restoreSheet } = useRestoreContainer();
 
@@ -65,12 +57,6 @@ export function useRecordActions(container: Container, onDeleted: () => void): R
   return {
     saveChanges: async (changes) => {
       await register.write((transaction) => updateContainers(transaction, [id], changes));
-    },
-    confirmRecord: async (confirmation, readPhotoIds) => {
-      await register.write((transaction) => confirmContainer(transaction, id, confirmation));
-      // The record is confirmed. After a failure here, later reads are still offered as chips.
-      photoLibrary.applyOtherPhotos(id, readPhotoIds).catch(() => undefined);
-      showToast({ message: t('record.confirmed', { labelNo }), tone: 'success' });
     },
     markUndecided,
     markSeen,

@@ -29,10 +29,11 @@ export function useRecordInventory(
         appendInventoryLines(transaction, container.id, [{ text, manual: true }]),
       ),
     updateLine: async (line, changes) => {
+      if (changes.text !== undefined && !isManualLine(line)) {
+        // Without this row the old text may be suggested again, which must not block the edit.
+        insertDismissedLines(privateDatabase, container.id, [line.text]).catch(() => undefined);
+      }
       await register.write((transaction) => updateInventoryLine(transaction, line.id, changes));
-      if (changes.text === undefined || isManualLine(line)) return;
-      // The edit is saved. Without this row the old text may be suggested again, which is harmless.
-      insertDismissedLines(privateDatabase, container.id, [line.text]).catch(() => undefined);
     },
     moveLine: (line, targetIndex) =>
       register.write((transaction) => moveInventoryLine(transaction, line, targetIndex)),

@@ -24,11 +24,10 @@ export function findContainersByLabelNos(
   executor: SqlExecutor,
   labelNos: readonly string[],
 ): Promise<Container[]> {
-  // The index starts with `deleted`, so the condition lists both of its values.
   return selectEntities(
     executor,
     'container',
-    `WHERE deleted IN (0, 1) AND labelNo IN ${JSON_LIST} ORDER BY deleted, updatedAt DESC`,
+    `WHERE labelNo IN ${JSON_LIST} ORDER BY deleted, updatedAt DESC`,
     [JSON.stringify(labelNos)],
   );
 }
@@ -44,5 +43,8 @@ export function listInventoryLines(
 }
 
 export function countLiveContainers(executor: SqlExecutor): Promise<number> {
-  return queryCount(executor, 'SELECT count(*) AS count FROM containers WHERE deleted = 0');
+  return queryCount(
+    executor,
+    `SELECT sum(containerCount) AS count FROM field_value_counts WHERE field = 'site'`,
+  );
 }

@@ -13,8 +13,9 @@ export async function countFieldValues(
   field: 'site' | 'docType' | 'propertyName',
 ): Promise<ValueCount[]> {
   const rows = await executor.query<ValueCount>(
-    `SELECT ${field} AS value, count(*) AS containerCount FROM containers
-     WHERE deleted = 0 AND ${field} > '' GROUP BY ${field}`,
+    `SELECT value, containerCount FROM field_value_counts
+     WHERE field = ? AND value <> '' AND containerCount > 0`,
+    [field],
   );
   return sortNaturally(rows, (row) => row.value);
 }

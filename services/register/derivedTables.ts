@@ -32,12 +32,11 @@ export async function rebuildSearchRows(
 ): Promise<void> {
   if (containerIds.length === 0) return;
   const idList = JSON.stringify(containerIds);
-  // The unary plus keeps the planner on the id index instead of the one that starts with `deleted`.
   const rows = await executor.query<SearchSourceRow>(
     `SELECT id, labelNo, title, docType, propertyName, site, shelf, position, updatedAt,
        (SELECT group_concat(text, char(10)) FROM inventory_lines
         WHERE containerId = containers.id AND deleted = 0) AS inventoryText
-     FROM containers WHERE id IN ${JSON_LIST} AND +deleted = 0`,
+     FROM containers WHERE id IN ${JSON_LIST} AND deleted = 0`,
     [idList],
   );
   await executor.run(`DELETE FROM container_search WHERE containerId IN ${JSON_LIST}`, [idList]);

@@ -1,3 +1,13 @@
+/** Adds `delta` to the counts of a trigger row's values, unless the row is deleted. */
+function buildCountUpdate(row: 'OLD' | 'NEW', delta: number): string {
+  const values = ['site', 'docType', 'propertyName'].map(
+    (field) => `('${field}', ${row}.${field}, iif(${row}.deleted, 0, ${delta}))`,
+  );
+  return `
+    INSERT INTO field_value_counts VALUES ${values.join(', ')}
+    ON CONFLICT (field, value) DO UPDATE SET containerCount = containerCount + excluded.containerCount;`;
+}
+
 export const CREATE_RECORD_TABLES = `
   CREATE TABLE containers (
     id TEXT PRIMARY KEY,
@@ -22,13 +32,28 @@ export const CREATE_RECORD_TABLES = `
   ) STRICT;
 
   -- Not unique: sync can deliver two records with one number.
-  CREATE INDEX containers_by_label ON containers (deleted, labelNo, id);
+  CREATE INDEX containers_by_label ON containers (labelNo, id, deleted);
   CREATE INDEX containers_by_location ON containers (site, shelf) WHERE deleted = 0;
-  CREATE INDEX containers_by_doc_type ON containers (docType) WHERE deleted = 0;
-  CREATE INDEX containers_by_property ON containers (propertyName) WHERE deleted = 0;
   CREATE INDEX containers_by_reason ON containers (undecidedReason, labelNo)
     WHERE deleted = 0 AND undecidedReason IS NOT NULL;
   CREATE INDEX containers_by_import_key ON containers (importKey) WHERE importKey IS NOT NULL;
+
+  -- Live containers per site, docType and propertyName, so that start-up counts no records.
+  CREATE TABLE field_value_counts (
+    field TEXT NOT NULL,
+    value TEXT NOT NULL,
+    containerCount INTEGER NOT NULL,
+    PRIMARY KEY (field, value)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TRIGGER count_inserted_container AFTER INSERT ON containers BEGIN
+    ${buildCountUpdate('NEW', 1)}
+  END;
+
+  CREATE TRIGGER count_updated_container AFTER UPDATE ON containers BEGIN
+    ${buildCountUpdate('OLD', -1)}
+    ${buildCountUpdate('NEW', 1)}
+  END;
 
   -- No foreign key: a line can arrive before its container.
   CREATE TABLE inventory_lines (

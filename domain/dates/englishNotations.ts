@@ -66,11 +66,14 @@ function compilePattern(source: string): RegExp {
   return new RegExp(`\\b${source}`, 'iy');
 }
 
+const MAX_MONTH_OFFSET = 'twenty-seventh day of '.length;
 const MONTH_AND_DAY = `${MONTH}(?:${SEPARATOR}?${DAY})?`;
 
 export const ENGLISH_NOTATIONS: NotationFamily = {
-  hint: new RegExp(MONTH_PREFIXES.join('|'), 'gi'),
-  maxHintOffset: 'twenty-seventh day of '.length,
+  hint: new RegExp(
+    `(?:${MONTH_PREFIXES.join('|')})(?<=([ -~’\\n]{0,${MAX_MONTH_OFFSET}})...)`,
+    'gi',
+  ),
   notations: [
     // May 20, 2026 and May 2026
     {

@@ -29,6 +29,8 @@ const CYCLE_YEAR = '(?:\\(?[甲乙丙丁戊己庚辛壬癸][子丑寅卯辰巳�
 const HAS_YEAR_MARK = `(?=${GAP}年| ?[(\\[〔【][^\\n]{2,10}[)\\]〕】]年)`;
 const YEAR_MARK = `${CYCLE_YEAR}${HAS_YEAR_MARK}(?:${GAP}年(?<fiscalMark>度)?)?(?:${YEAR_GLOSS}(?:年(?<glossFiscalMark>度)?)?)?${CYCLE_YEAR}`;
 
+const YEAR_START = `(?:${ERA_START}|[12一二壱弐千阡ニー])`;
+
 const RANGE_MARK = ' ?(?:[~\\-・、]|から) ?';
 const TRADITIONAL_MONTH = `(?<traditionalMonth>${TRADITIONAL_MONTHS.join('|')})(?=$|\\n|.{1,3}日)`;
 const MONTH = `[/.,、の]?${GAP}(?:(?<month>正|${SMALL_NUMBER})${GAP}月|${TRADITIONAL_MONTH})`;
@@ -98,8 +100,7 @@ function readJapaneseDate(groups: MatchGroups, { after }: MatchContext): DatePar
 }
 
 export const JAPANESE_NOTATIONS: NotationFamily = {
-  hint: new RegExp(`(?:${ERA_START}|[12一二壱弐千阡ニー])(?=[^年:]{0,13}年)`, 'g'),
-  maxHintOffset: 0,
+  hint: new RegExp(`年(?<=(${YEAR_START}[^年:]{0,13})年)`, 'g'),
   notations: [
     // 令和8年5月20日, 二〇〇九年十月 and 平成30年度
     {
@@ -122,8 +123,7 @@ export const JAPANESE_NOTATIONS: NotationFamily = {
 
 /** 4月15日(2019年), as translations write it. Only a year that ends its phrase is the day's. */
 export const TRAILING_YEAR_NOTATIONS: NotationFamily = {
-  hint: /日[、,(]?[12]\d\d\d年/g,
-  maxHintOffset: '12月31'.length,
+  hint: /日(?=[、,(]?[12]\d\d\d年)(?<=(\d\d?月\d\d?)日)/g,
   notations: [
     {
       pattern:

@@ -18,9 +18,8 @@ export interface DateNotation {
 
 /** Notations whose every match has `hint`, a cheap global pattern, near its start. */
 export interface NotationFamily {
+  /** If a match can start before the hint, group 1, in a lookbehind, captures back to there. */
   hint: RegExp;
-  /** The furthest that a match starts before its hint. */
-  maxHintOffset: number;
   notations: readonly DateNotation[];
 }
 
@@ -55,12 +54,12 @@ function matchAtIndex(
 
 /** Tries each index of `text` at most once, so that the time is linear. */
 function matchFamily(text: string, family: NotationFamily): NotationMatch[] {
-  const { hint, maxHintOffset, notations } = family;
+  const { hint, notations } = family;
   const matches: NotationMatch[] = [];
   let index = 0;
   hint.lastIndex = 0;
   for (let hintMatch = hint.exec(text); hintMatch; hintMatch = hint.exec(text)) {
-    index = Math.max(index, hintMatch.index - maxHintOffset);
+    index = Math.max(index, hintMatch.index - (hintMatch[1]?.length ?? 0));
     while (index <= hintMatch.index) {
       const match = matchAtIndex(text, notations, index);
       if (match) matches.push(match);

@@ -96,11 +96,11 @@ function readYearLastDate(groups: MatchGroups, context: MatchContext): DateParts
   return { ...readYear(groups), month: Math.min(first, second), day: Math.max(first, second) };
 }
 
-const YEAR_HINT = `[12][\\dOo]{3}|${ERA_START}[^\\d]{0,6}[\\d元]`;
+const YEAR_HINT = `[12][\\dOo]{3}|${ERA_START}[^\\d]{0,6}[\\dOo元]{1,2}`;
+const AFTER_YEAR_HINT = `年? ?${SEPARATOR}|年\\d\\d?[/.]|[ :]\\d|\\d{4}|\\(`;
 
 export const YEAR_FIRST_NOTATIONS: NotationFamily = {
-  hint: new RegExp(`(?:${YEAR_HINT})(?!\\d?年\\d\\d?月)`, 'g'),
-  maxHintOffset: 0,
+  hint: new RegExp(`(?:${YEAR_HINT})(?=${AFTER_YEAR_HINT})`, 'g'),
   notations: [
     // 2026/05/20, H30.4.1, 令和3・7・18 and 2016/11
     {
@@ -125,8 +125,7 @@ export const YEAR_FIRST_NOTATIONS: NotationFamily = {
 
 /** 02/22/2016 and 13.5.2015, accepted only when one order of day and month is possible. */
 export const YEAR_LAST_NOTATIONS: NotationFamily = {
-  hint: /[/.-]\d\d?[/.-][12]\d\d\d/g,
-  maxHintOffset: 2,
+  hint: /[/.-](?=\d\d?[/.-][12]\d\d\d)(?<=(\d\d?).)/g,
   notations: [
     {
       pattern:
@@ -138,8 +137,7 @@ export const YEAR_LAST_NOTATIONS: NotationFamily = {
 
 /** 平成三一・四・一五 and 二〇一九・四・一五, as vertical text writes them. */
 export const KANJI_SEPARATED_NOTATIONS: NotationFamily = {
-  hint: /[・/.][〇一二三四五六七八九十]{1,2}[・/.]/g,
-  maxHintOffset: '平成三十一'.length,
+  hint: /[・/.](?=[〇一二三四五六七八九十]{1,3}[・/.])(?<=(.{2,5}).)/g,
   notations: [
     {
       pattern: new RegExp(

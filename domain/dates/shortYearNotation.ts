@@ -18,7 +18,7 @@ const SHORT_YEAR = "(?<![\\dA-Za-z]|\\d[/.,-]|[築第約])(?<apostrophe>['’])?
 const JAPANESE_DATE = '年(?<month>\\d\\d?)月(?<day>\\d\\d?)日(?!間)';
 const NUMERIC_DATE =
   '(?<separator>[/.])(?<numericMonth>\\d\\d?)\\k<separator>(?<numericDay>\\d\\d?)(?!\\d|[/.]\\d)';
-const HINT = /[年/.](?<!\d{3}.|[成和A-Z]\d\d?.)\d\d?[月/.]\d/g;
+const HINT = /[年/.](?<!\d{3}.|[成和A-Z]\d\d?.)(?=\d\d?[月/.]\d)(?<=(['’]?\d\d?).)/g;
 const PATTERN = new RegExp(`${SHORT_YEAR}(?:${JAPANESE_DATE}|${NUMERIC_DATE})`, 'y');
 
 const ENDS_WITH_DATE_LABEL = new RegExp(`${DATE_LABEL}$`, 'i');
@@ -75,7 +75,6 @@ export function matchShortYearDates(
   };
   const family = {
     hint: HINT,
-    maxHintOffset: "'21".length,
     notations: [{ pattern: PATTERN, readParts }],
   };
   // An unresolved short year may still be the end of a range, so it hides nothing.

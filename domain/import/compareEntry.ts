@@ -30,7 +30,7 @@ export interface Difference {
   recordText: string;
 }
 
-function isSameText(left: string, right: string): boolean {
+export function isSameText(left: string, right: string): boolean {
   return left === right || normalizeKeyText(left) === normalizeKeyText(right);
 }
 

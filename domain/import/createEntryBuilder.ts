@@ -5,7 +5,7 @@ import { MAX_LINE_COUNT } from '@/domain/validation/limits';
 
 import { isDitto } from './cellMarks';
 import type { ColumnTarget } from './columnTargets';
-import { formatImportKey, hashRowTexts } from './importKey';
+import { formatImportKey, hashRow } from './importKey';
 import type {
   LedgerEntry,
   LedgerSheet,
@@ -122,12 +122,14 @@ export function createEntryBuilder(source: LedgerSource): (group: RowGroup) => L
   const readDates = createDateReader(layout);
   const occurrenceCountByHash = new Map<string, number>();
 
-  /** Ignores the order of the columns and the kept columns, so that neither adds a container. */
+  /** The same whichever of heading, type, property and contents a column is mapped to. */
   function createImportKey(group: RowGroup, values: LedgerValues, lines: SourcedLine[]): string {
     const number = group.labelNo ?? group.oldNumber;
-    const valueTexts = Object.values(values).map((value) => value ?? '');
-    const lineTexts = lines.map(({ text }) => text).sort();
-    const rowHash = hashRowTexts([number, ...valueTexts, ...lineTexts]);
+    const { site, shelf, position, yearFrom, yearTo, title, docType, propertyName } = values;
+    const rowHash = hashRow(
+      [number, site, shelf, position, yearFrom ?? '', yearTo ?? '', values.undecidedReason ?? ''],
+      [title, docType, propertyName, ...lines.map(({ text }) => text)],
+    );
     const occurrence = (occurrenceCountByHash.get(rowHash) ?? 0) + 1;
     occurrenceCountByHash.set(rowHash, occurrence);
     return formatImportKey(rowHash, occurrence, number);

@@ -1,5 +1,6 @@
 import { removePlaceholder } from './cellMarks';
 import { normalizeKeyText } from './importKey';
+import { LedgerFileError, MAX_CONTAINER_COUNT } from './ledgerFileError';
 import type { LedgerRow, RowGroup, SheetLayout } from './ledgerTypes';
 import { hasLocation, LOCATION_FIELDS } from './readDataRows';
 import { getCell } from './sheetLayout';
@@ -52,13 +53,13 @@ function isContinuation(layout: SheetLayout, row: LedgerRow, previousGroup: RowG
  * Joins the rows that share a number. An old number at another location is another box, because
  * offices restart their numbering per site or shelf. A `D-` number cannot be at two locations.
  */
-export function groupRows(layout: SheetLayout, rows: readonly LedgerRow[]): RowGroup[] {
+export function groupRows(layout: SheetLayout, rows: Iterable<LedgerRow>): RowGroup[] {
   const groups: RowGroup[] = [];
   const latestByNumber = new Map<string, OpenGroup>();
   const groupByNumberAndLocation = new Map<string, OpenGroup>();
   let previousGroup: RowGroup | undefined;
 
-  function placeNumberedRow(row: LedgerRow, newGroup: RowGroup): RowGroup {
+  function findOrOpenGroup(row: LedgerRow, newGroup: RowGroup): RowGroup {
     const number = newGroup.labelNo ?? normalizeKeyText(newGroup.oldNumber);
     const location = LOCATION_FIELDS.map((field) =>
       normalizeKeyText(getCell(layout, row.cells, field)),
@@ -87,11 +88,12 @@ export function groupRows(layout: SheetLayout, rows: readonly LedgerRow[]): RowG
   for (const row of rows) {
     const newGroup: RowGroup = { ...readNumbers(layout, row), rows: [row], errors: [] };
     let group = newGroup;
-    if (newGroup.labelNo || newGroup.oldNumber) group = placeNumberedRow(row, newGroup);
+    if (newGroup.labelNo || newGroup.oldNumber) group = findOrOpenGroup(row, newGroup);
     else if (previousGroup && isContinuation(layout, row, previousGroup)) group = previousGroup;
 
     if (group === newGroup) groups.push(group);
     else group.rows.push(row);
+    if (groups.length > MAX_CONTAINER_COUNT) throw new LedgerFileError('tooManyContainers');
     previousGroup = group;
   }
   return groups;

@@ -7,6 +7,7 @@ import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 // ledgers that both have a box 1. The number finds the record again after the row was edited.
 // Stored keys depend on this format: a change makes earlier imports unrecognisable.
 
+const SEPARATOR = '\u001F';
 const HASH_BYTE_COUNT = 10;
 /** Keeps the key within the length of a text field. */
 const MAX_NUMBER_LENGTH = 100;
@@ -16,9 +17,17 @@ export function normalizeKeyText(text: string): string {
   return text && normalizeSearchText(text).replace(/\s/g, '');
 }
 
-export function hashRowTexts(texts: readonly string[]): string {
+/** The order and repetition of `unorderedTexts` do not change the hash. */
+export function hashRow(
+  orderedTexts: readonly string[],
+  unorderedTexts: readonly string[],
+): string {
   // The separator survives normalisation, so one call serves the whole row.
-  const digest = sha256(normalizeKeyText(texts.join('\u001F')));
+  const texts = normalizeKeyText([...orderedTexts, ...unorderedTexts].join(SEPARATOR)).split(
+    SEPARATOR,
+  );
+  const distinctTexts = new Set(texts.splice(orderedTexts.length).filter(Boolean));
+  const digest = sha256([...texts, ...Array.from(distinctTexts).sort()].join(SEPARATOR));
   return bytesToHex(digest.subarray(0, HASH_BYTE_COUNT));
 }
 

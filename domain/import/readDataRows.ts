@@ -6,11 +6,6 @@ import { getCell } from './sheetLayout';
 
 export const LOCATION_FIELDS = ['site', 'shelf', 'position'] as const;
 
-export interface DataRows {
-  rows: LedgerRow[];
-  skippedRowNumbers: number[];
-}
-
 /** A printed ledger repeats its header on each page. */
 function isRepeatedHeader(cells: readonly string[], headerRows: readonly string[][]): boolean {
   return headerRows.some((headerRow) => {
@@ -28,22 +23,28 @@ export function hasLocation(layout: SheetLayout, cells: readonly string[]): bool
   return LOCATION_FIELDS.some((field) => getCell(layout, cells, field) !== '');
 }
 
-/** The rows below the header that describe containers. A ditto mark with no row above remains. */
-export function readDataRows(sheet: LedgerSheet, layout: SheetLayout): DataRows {
+/**
+ * Yields the rows below the header that describe containers, one at a time so that a refusal does
+ * not wait for the rest. A ditto mark with no row above remains.
+ */
+export function* readDataRows(
+  sheet: LedgerSheet,
+  layout: SheetLayout,
+  onSkip: (rowNumber: number) => void,
+): Generator<LedgerRow> {
   const { headerRowIndex, columns, isOwnExport } = layout;
   const headerRows = listHeaderRows(sheet, headerRowIndex);
-  const dataRows: DataRows = { rows: [], skippedRowNumbers: [] };
   let cellsAbove: readonly string[] = [];
 
   for (const [rowIndex, rawCells] of sheet.rows.entries()) {
     if (rowIndex <= headerRowIndex || rawCells.length === 0) continue;
     const rowNumber = rowIndex + 1;
     if (isOwnExport) {
-      dataRows.rows.push({ rowNumber, cells: rawCells });
+      yield { rowNumber, cells: rawCells };
       continue;
     }
     if (isSummaryRow(rawCells) || isRepeatedHeader(rawCells, headerRows)) {
-      dataRows.skippedRowNumbers.push(rowNumber);
+      onSkip(rowNumber);
       continue;
     }
 
@@ -56,8 +57,7 @@ export function readDataRows(sheet: LedgerSheet, layout: SheetLayout): DataRows 
       ? cells
       : cells.map((cell, index) => cell || (cellsAbove[index] ?? ''));
 
-    if (hasContent(layout, cells)) dataRows.rows.push({ rowNumber, cells });
-    else dataRows.skippedRowNumbers.push(rowNumber);
+    if (hasContent(layout, cells)) yield { rowNumber, cells };
+    else onSkip(rowNumber);
   }
-  return dataRows;
 }

@@ -51,6 +51,10 @@ describe('workbook cells', () => {
     [43191.99, 'yyyy/m/d h:mm', '2018-04-01'],
     [43191, '[$-411]ggge"年"m"月"d"日"', '2018-04-01'],
     [43191, 'yyyy"年"m"月"', '2018年4月'],
+    [43191, '[$-411]ggge"年"m"月";@', '2018年4月'],
+    [43191, '[$-ja-JP-x-gannen]ggge"年"m"月"', '2018年4月'],
+    [43191, '[$-411]ge\\.m', '2018年4月'],
+    [43191, '[$-411]ggge"年"', '2018年'],
     [43191, 'mmm-yy', '2018年4月'],
     [43191, '[$-411]ggge"年度"', '2018年度'],
     [43102, 'm"月"d"日"', '1月2日'],
@@ -62,7 +66,13 @@ describe('workbook cells', () => {
   });
 
   it.each([
+    [27, '2026-05-20'],
     [31, '2026-05-20'],
+    [34, '2026年5月'],
+    [35, '5月20日'],
+    [52, '2026年5月'],
+    [53, '5月20日'],
+    [55, '2026年5月'],
     [56, '5月20日'],
     [57, '2026-05-20'],
     [58, '2026-05-20'],
@@ -99,6 +109,18 @@ describe('workbook cells', () => {
     const bytes = saveWorkbook(createWorkbook({ 台帳: [HEADER, ['契約', '倉庫']] }), 'xls');
 
     expect(readLedgerFile(bytes)[0].rows).toEqual([HEADER, ['契約', '倉庫']]);
+  });
+});
+
+describe('a stray control character in a text file', () => {
+  it.each([
+    ['NUL', '契\0約,A\0B', ['契約', 'AB']],
+    ['ESC', '契\x1B約,倉庫', ['契\x1B約', '倉庫']],
+    ['a final Ctrl-Z', '契約,倉庫\x1A', ['契約', '倉庫']],
+  ])('does not garble or refuse it: %s', (_, row, expectedCells) => {
+    const [{ rows }] = readLedgerFile(strToU8(`${HEADER}\r\n${row}`));
+
+    expect(rows).toEqual([HEADER, expectedCells]);
   });
 });
 

@@ -9,8 +9,9 @@ import type { LedgerSheet } from './ledgerTypes';
 import { readTextFile } from './readTextFile';
 import { isWorkbook, readWorkbook } from './readWorkbook';
 
+/** Also removes NUL, which is invisible in a spreadsheet and cannot be stored. */
 function trimRow(row: readonly (string | undefined)[]): string[] {
-  const cells = Array.from(row, (cell = '') => cell.trim());
+  const cells = Array.from(row, (cell = '') => cell.replaceAll('\0', '').trim());
   while (cells.at(-1) === '') cells.pop();
   if (cells.length > MAX_COLUMN_COUNT) throw new LedgerFileError('tableTooLarge');
   return cells;

@@ -9,12 +9,26 @@ import { LedgerFileError } from './ledgerFileError';
 /** What Excel in Japan writes. The library's other candidates would shadow Shift_JIS. */
 const ENCODINGS: Encoding.Encoding[] = ['UTF16', 'UTF8', 'SJIS'];
 
+/** One stray NUL would be detected as UTF-16, and one ESC as not UTF-8. */
+const MISLEADING_BYTES = [0x00, 0x1b];
+/** A NUL in the first line, which a binary file has. */
+const BINARY_START_PATTERN = /^[^\r\n\0]*\0/;
+/** Ctrl-Z, with which older systems end a text file. */
+const END_OF_FILE_PATTERN = /\x1A$/;
+
+function decodeText(bytes: Uint8Array): string {
+  const detectedBytes = MISLEADING_BYTES.some((byte) => bytes.includes(byte))
+    ? bytes.filter((byte) => !MISLEADING_BYTES.includes(byte))
+    : bytes;
+  const from = Encoding.detect(detectedBytes, ENCODINGS);
+  if (!from) throw new LedgerFileError('notATable');
+  return Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' });
+}
+
 /** Reads CSV or tab-separated text. */
 export function readTextFile(bytes: Uint8Array): string[][] {
-  const from = Encoding.detect(bytes, ENCODINGS);
-  if (!from) throw new LedgerFileError('notATable');
-  const text = Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' });
-  if (text.includes('\0')) throw new LedgerFileError('notATable');
+  const text = decodeText(bytes).replace(END_OF_FILE_PATTERN, '');
+  if (BINARY_START_PATTERN.test(text)) throw new LedgerFileError('notATable');
 
   // Papa Parse takes one line ending per file, and an edited file can mix them.
   const input = text.replace(/\r\n?/g, '\n');

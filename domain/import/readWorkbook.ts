@@ -1,13 +1,10 @@
 import { type CellObject, read, type WorkBook, type WorkSheet } from '@e965/xlsx';
-import { unzipSync } from 'fflate';
 
 import { formatCalendarDate } from '@/domain/dates/calendarDate';
 
 import { LedgerFileError, MAX_COLUMN_COUNT } from './ledgerFileError';
 import type { LedgerSheet } from './ledgerTypes';
-
-/** The parser inflates the whole archive, so its expanded size is what memory must hold. */
-const MAX_EXPANDED_BYTES = 150_000_000;
+import { prepareArchive } from './prepareArchive';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** An .xls file, or an .xlsx file with a password. */
@@ -15,7 +12,7 @@ const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 
 /** The parts of a number format that are not date codes: literals, and tags such as `[$-411]`. */
 const FORMAT_LITERAL_PATTERN = /"[^"]*"|\[[^\]]*\]|\\./g;
-/** SheetJS has no format string for Japanese Excel's built-in date formats. */
+/** SheetJS reports no format for the first cell in a built-in Japanese format. */
 const FULL_DATE_FORMAT = 'yyyy-mm-dd';
 /** A time of day is a date in the first days of the 1900 or 1904 system. */
 const FIRST_DATE_YEAR = 1905;
@@ -67,24 +64,10 @@ function readRows(worksheet: WorkSheet): string[][] {
   return rows;
 }
 
-function measureExpandedBytes(archive: Uint8Array): number {
-  let byteCount = 0;
-  unzipSync(archive, {
-    filter: ({ originalSize }) => {
-      byteCount += originalSize;
-      return false;
-    },
-  });
-  return byteCount;
-}
-
 function parseWorkbook(bytes: Uint8Array): WorkBook {
   try {
-    if (hasSignature(bytes, ZIP_SIGNATURE) && measureExpandedBytes(bytes) > MAX_EXPANDED_BYTES) {
-      throw new LedgerFileError('tableTooLarge');
-    }
     // `UTC` keeps date cells independent of the device's time zone.
-    return read(bytes, {
+    return read(hasSignature(bytes, ZIP_SIGNATURE) ? prepareArchive(bytes) : bytes, {
       type: 'array',
       dense: true,
       UTC: true,

@@ -92,7 +92,7 @@ describe('workbook', () => {
   it.each(['sheet1', 'sheet2'])(
     'freezes the header of %s and writes only text cells',
     async (name) => {
-      await addContainer(register, { shelf: '007', yearFrom: '2026-05-20' }, ['1-2']);
+      await addContainer(register, { shelf: '007', yearFrom: '2026-05-20' }, ['1-2', '#N/A']);
 
       const xml = strFromU8(
         unzipSync(await exportBytes(writeWorkbookExport))[`xl/worksheets/${name}.xml`]!,

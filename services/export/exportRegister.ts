@@ -16,7 +16,7 @@ import type { ReportProgress } from '../reportProgress';
 import { createWorkbookWriter } from './createWorkbookWriter';
 import { findExportRecords } from './exportQueries';
 
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 100;
 
 export type WriteExport = (
   database: SqlExecutor,

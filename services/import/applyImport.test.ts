@@ -172,12 +172,57 @@ describe('importing again', () => {
     });
   });
 
+  it('gives an edited row its record, and adds a new box with the same old number', async () => {
+    await importFile(register, HEAD_OFFICE);
+
+    expect(await listOutcomes(`${HEADER}1,図面,支店\n1,覚書,本社`)).toEqual(['new', 'different']);
+  });
+
+  it('adds nothing when the number column is no longer mapped', async () => {
+    await importFile(register, HEAD_OFFICE);
+
+    expect(await importFile(register, HEAD_OFFICE.replace('箱番号', '担当'))).toBeNull();
+  });
+
   it('never overwrites the record that has the number of a row', async () => {
     await addContainer(register, { title: '既存' });
 
     await importFile(register, `${HEADER}D-000001,別の箱,倉庫`);
 
     expect(await listTitles()).toEqual(['D-000001 既存']);
+  });
+});
+
+describe('importing a ledger without numbers again', () => {
+  const LEDGER = '件名,保管場所,棚,年度,備考\n請求書,倉庫,1,2018,写し\n請求書,倉庫,1,2019,原本';
+
+  beforeEach(() => importFile(register, LEDGER));
+
+  it.each([
+    ['an edited remark', LEDGER.replace('原本', '廃棄予定')],
+    ['a column that is no longer mapped', LEDGER.replace('年度', '担当')],
+    [
+      'the heading and the contents exchanged',
+      LEDGER.replace('件名', '内容').replace('備考', '件名'),
+    ],
+    ['a new column', LEDGER.replace('備考', '備考,種別').replace(/写し|原本/g, '$&,経理')],
+    ['box numbers', `箱番号,${LEDGER.replace('\n', '\n1,').replace('写し\n', '写し\n2,')}`],
+  ])('adds nothing after %s', async (_, editedLedger) => {
+    expect(await importFile(register, editedLedger)).toBeNull();
+  });
+
+  it('adds only the new row beside an edited one', async () => {
+    const editedLedger = LEDGER.replace('請求書', '請求書,倉庫,1,2020,\n$&').replace('原本', '綴');
+
+    expect(await listOutcomes(editedLedger)).toEqual(['new', 'present', 'different']);
+  });
+
+  it('adds a row that differs from a known row only in its remark, when both are listed', async () => {
+    expect(await listOutcomes(`${LEDGER}\n請求書,倉庫,1,2019,続き`)).toEqual([
+      'present',
+      'present',
+      'new',
+    ]);
   });
 });
 

@@ -1,11 +1,7 @@
 import { splitIntoChunks } from '@/domain/collections';
 import { type Difference, findDifferences } from '@/domain/import/compareEntry';
-import {
-  createRecordMatcher,
-  type RecordIdentity,
-  type RecordMatch,
-} from '@/domain/import/createRecordMatcher';
 import type { LedgerEntry } from '@/domain/import/ledgerTypes';
+import { matchRecords, type RecordIdentity } from '@/domain/import/matchRecords';
 
 import type { SqlExecutor } from '../database/sqlTypes';
 import { findExportRecords, type StoredRecord } from '../export/exportQueries';
@@ -24,18 +20,19 @@ export type PlannedEntry = { entry: LedgerEntry } & (
 
 async function listRecordIdentities(executor: SqlExecutor): Promise<RecordIdentity[]> {
   const rows = await executor.query<Omit<RecordIdentity, 'deleted'> & { deleted: number }>(
-    `SELECT id, labelNo, importKey, title, site, shelf, position, deleted FROM containers
-     ORDER BY updatedAt DESC, labelNo`,
+    `SELECT id, labelNo, importKey, title, docType, propertyName, yearFrom, yearTo, site, shelf,
+       position, deleted
+     FROM containers ORDER BY updatedAt DESC, labelNo`,
   );
   return rows.map((row) => ({ ...row, deleted: row.deleted === 1 }));
 }
 
-function planLiveMatch(
-  entry: LedgerEntry,
-  match: RecordMatch,
-  stored?: StoredRecord,
-): PlannedEntry {
-  const { labelNo } = match.record;
+/** A live record that came from this very row is present, whatever was edited in the app since. */
+function isCompared(entry: LedgerEntry, record: RecordIdentity): boolean {
+  return record.deleted || record.importKey !== entry.importKey;
+}
+
+function planLiveMatch(entry: LedgerEntry, labelNo: string, stored?: StoredRecord): PlannedEntry {
   const differences = stored ? findDifferences(entry, stored) : [];
   return differences.length > 0
     ? { entry, outcome: 'different', labelNo, differences }
@@ -59,7 +56,7 @@ export async function planImport(
   reportProgress: ReportProgress,
 ): Promise<PlannedEntry[]> {
   const records = await listRecordIdentities(executor);
-  const findMatch = createRecordMatcher(records, entries);
+  const recordByEntry = matchRecords(records, entries);
   const takenLabelNos = new Set([
     ...records.filter(({ deleted }) => !deleted).map(({ labelNo }) => labelNo),
     ...entries.map(({ labelNo }) => labelNo),
@@ -67,11 +64,12 @@ export async function planImport(
 
   function planEntry(
     entry: LedgerEntry,
-    match: RecordMatch | null,
-    stored?: StoredRecord,
+    storedById: ReadonlyMap<string, StoredRecord>,
   ): PlannedEntry {
     if (entry.errors.length > 0) return { entry, outcome: 'rejected' };
-    if (match && !match.record.deleted) return planLiveMatch(entry, match, stored);
+    const record = recordByEntry.get(entry);
+    const stored = record && isCompared(entry, record) ? storedById.get(record.id) : undefined;
+    if (record && !record.deleted) return planLiveMatch(entry, record.labelNo, stored);
     const isNumberAvailable =
       stored &&
       (entry.labelNo ? entry.labelNo === stored.labelNo : !takenLabelNos.has(stored.labelNo));
@@ -82,16 +80,13 @@ export async function planImport(
 
   const plan: PlannedEntry[] = [];
   for (const page of splitIntoChunks(entries, PAGE_SIZE)) {
-    const matches = page.map(findMatch);
-    const comparedIds = matches.flatMap((match) =>
-      match && (match.record.deleted || !match.isSameRow) ? [match.record.id] : [],
-    );
+    const comparedIds = page.flatMap((entry) => {
+      const record = recordByEntry.get(entry);
+      return record && isCompared(entry, record) ? [record.id] : [];
+    });
     const storedRecords = await findExportRecords(executor, comparedIds);
     const storedById = new Map(storedRecords.map((stored) => [stored.id, stored]));
-    for (const [index, entry] of page.entries()) {
-      const match = matches[index] ?? null;
-      plan.push(planEntry(entry, match, storedById.get(match?.record.id ?? '')));
-    }
+    plan.push(...page.map((entry) => planEntry(entry, storedById)));
     await reportProgress(plan.length / entries.length);
   }
   return plan;

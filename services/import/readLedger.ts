@@ -1,11 +1,7 @@
 import { splitIntoChunks } from '@/domain/collections';
 import { createEntryBuilder, type LedgerSource } from '@/domain/import/createEntryBuilder';
 import { groupRows } from '@/domain/import/groupRows';
-import {
-  LedgerFileError,
-  MAX_CONTAINER_COUNT,
-  MAX_FILE_MEGABYTES,
-} from '@/domain/import/ledgerFileError';
+import { LedgerFileError, MAX_FILE_MEGABYTES } from '@/domain/import/ledgerFileError';
 import type { Ledger, LedgerEntry, LedgerSheet } from '@/domain/import/ledgerTypes';
 import { readDataRows } from '@/domain/import/readDataRows';
 import { readLedgerFile } from '@/domain/import/readLedgerFile';
@@ -28,10 +24,10 @@ export async function readLedger(
   source: LedgerSource,
   reportProgress: ReportProgress,
 ): Promise<Ledger> {
-  const { rows, skippedRowNumbers } = readDataRows(source.sheet, source.layout);
-  await reportProgress(0);
-  const groups = groupRows(source.layout, rows);
-  if (groups.length > MAX_CONTAINER_COUNT) throw new LedgerFileError('tooManyContainers');
+  const { sheet, layout } = source;
+  const skippedRowNumbers: number[] = [];
+  const rows = readDataRows(sheet, layout, (rowNumber) => skippedRowNumbers.push(rowNumber));
+  const groups = groupRows(layout, rows);
 
   const buildEntry = createEntryBuilder(source);
   const entries: LedgerEntry[] = [];

@@ -1,10 +1,13 @@
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
-/** The locale and calendar are fixed, so that a device on the Japanese calendar gets 2026, not 8. */
+/**
+ * The locale is fixed, so that a device on the Japanese calendar gets 2026, not 8. It names no
+ * calendar: Hermes on iOS would pass `gregory` to NSCalendar, which knows only `gregorian`.
+ */
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formatterByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US-u-ca-gregory', {
+    new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
@@ -23,7 +26,8 @@ export function formatLocalDateTime(timestamp: string, timeZone: string): string
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
   );
-  return `${year}-${month}-${day} ${hour}:${minute}`;
+  // Hermes on Android formats `h23` with ICU's `kk` pattern, whose first hour is 24.
+  return `${year}-${month}-${day} ${hour === '24' ? '00' : hour}:${minute}`;
 }
 
 /** An ISO 8601 timestamp as `YYYY-MM-DD` in `timeZone`. */

@@ -184,7 +184,11 @@ describe('a two-digit year', () => {
     expect(listStartDates('No. 2021-114\n納品日 21/01/14')).toEqual(['2021-01-14']);
   });
 
-  it.each(['納品日 21/01/14', '納品日 30/04/01', '18年4月1日'])('is refused in %s', (text) => {
+  it('is Western on a till slip without another date', () => {
+    expect(extractDates('20/12/18 14:32 レジ03')[0].startDate).toBe('2020-12-18');
+  });
+
+  it.each(['納品日 21/1/14', '納品日 30/04/01', '18年4月1日'])('is refused in %s', (text) => {
     expect(extractDates(text)).toEqual([]);
   });
 });

@@ -23,6 +23,8 @@ const PATTERN = new RegExp(`${SHORT_YEAR}(?:${JAPANESE_DATE}|${NUMERIC_DATE})`, 
 
 const ENDS_WITH_DATE_LABEL = new RegExp(`${DATE_LABEL}$`, 'i');
 const TIME_OR_WEEKDAY = new RegExp(`^(?: ?\\d\\d?:\\d\\d|${WEEKDAY})`);
+/** A year below 10 could be Reiwa, and one above 27 is more probably late Heisei. */
+const PRINTED_DATE = /^(?:1\d|2[0-7])\/\d\d\/\d\d$/;
 const YEAR_IN_NUMBER = /(?<!\d)20\d\d/g;
 
 /**
@@ -53,6 +55,13 @@ function readShortYear(groups: MatchGroups, isSupported: YearFilter): DateParts 
   return reading && otherReadings.every(({ year }) => year === reading.year) ? reading : null;
 }
 
+/** Tills and slip printers write Western years as a zero-padded yy/mm/dd. */
+function readPrintedYear(groups: MatchGroups): DateParts | null {
+  const { year, separator, numericMonth, numericDay } = groups;
+  const isPrinted = PRINTED_DATE.test([year, numericMonth, numericDay].join(separator));
+  return isPrinted ? { year: 2000 + Number(year) } : null;
+}
+
 function isMarkedAsDate(groups: MatchGroups, { before, after }: MatchContext): boolean {
   if (groups.month ?? groups.apostrophe) return true;
   return ENDS_WITH_DATE_LABEL.test(before) || TIME_OR_WEEKDAY.test(after);
@@ -60,7 +69,7 @@ function isMarkedAsDate(groups: MatchGroups, { before, after }: MatchContext): b
 
 /**
  * 納品日 21/01/14 and 30年4月1日, whose year could be Western or of any era. A reading is taken
- * only if it is the one that the rest of the page supports.
+ * only if the rest of the page supports it or, on a page without another date, a till printed it.
  */
 export function matchShortYearDates(
   text: string,
@@ -69,7 +78,10 @@ export function matchShortYearDates(
   if (text.search(HINT) < 0) return [];
   const isSupported = createYearFilter(text, fullYearMatches);
   const readParts = (groups: MatchGroups, context: MatchContext): DateParts | null => {
-    const yearParts = isMarkedAsDate(groups, context) ? readShortYear(groups, isSupported) : null;
+    if (!isMarkedAsDate(groups, context)) return null;
+    const yearParts =
+      readShortYear(groups, isSupported) ??
+      (fullYearMatches.length === 0 ? readPrintedYear(groups) : null);
     const month = Number(groups.month ?? groups.numericMonth);
     return yearParts && { ...yearParts, month, day: Number(groups.day ?? groups.numericDay) };
   };

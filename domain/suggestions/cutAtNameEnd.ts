@@ -4,8 +4,8 @@ import { JOB_ENDINGS, NAME_TERMINATORS } from './vocabulary/commonWords';
 import { DOCUMENT_TYPES } from './vocabulary/documentTypes';
 import { buildAlternation } from './vocabulary/wordList';
 
-/** 302号室, 一〇二号, 3階, 第24期, 4月分. */
-const COUNTED_NUMBER = `第?(?:\\d+|${KANJI_NUMERAL}+) ?(?:号(?!館)|階|期|回|年|月(?!極)|室|区画|号?棟|F\\b)`;
+/** 302号室, 一〇二号, 3階, 第24期, 4月分, but not the district 五月台. */
+const COUNTED_NUMBER = `第?(?:\\d+|${KANJI_NUMERAL}+) ?(?:号(?!館)|階|期|回|[年月](?![極台町丘])|室|区画|号?棟|F\\b)`;
 /** An era with its year. Alone, an era may be part of a name: 昭和ハイツ. */
 const ERA_YEAR = `(?:令和|平成|昭和)(?:\\d|(?:元|${KANJI_NUMERAL}+)年)`;
 /** A棟, A-203, #502, 東棟. */

@@ -2,6 +2,7 @@ import { mergeDateSpans, type DateSpan } from '@/domain/dates/dateParts';
 import { findDateMentions, type DateMention } from '@/domain/dates/findDateMentions';
 
 import { findAllMatches } from './findAllMatches';
+import { findWeekdayDates } from './findWeekdayDates';
 
 /** A date with the text between it and its neighbours. */
 interface DateContext {
@@ -104,5 +105,7 @@ export function findDocumentSpan(compactText: string): DateSpan | null {
     .filter((context) => !birthDates.has(context.mention) && !isStatuteCitation(context))
     .map(({ mention }) => mention.date);
   const fullDates = ownDates.filter(({ precision }) => precision === 'day');
-  return mergeDateSpans(fullDates.length > 0 ? fullDates : ownDates);
+  if (!fullDates[0]) return mergeDateSpans(ownDates);
+  const pageYear = Number.parseInt(fullDates[0].startDate, 10);
+  return mergeDateSpans([...fullDates, ...findWeekdayDates(compactText, pageYear)]);
 }

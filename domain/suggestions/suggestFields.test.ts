@@ -142,3 +142,11 @@ it.each([
     `賃貸借契約書 ${expectedDetails}`,
   ]);
 });
+
+it.each([
+  ['the same year', '令和7年10月27日\n点検日 11月15日（土）', '2025-11-15'],
+  ['the next year', '2021年12月20日\n日時 1月12日（水）', '2022-01-12'],
+  ['neither year', '令和7年10月27日\n点検日 11月15日（水）', '2025-10-27'],
+])('ends the span by a date without a year whose weekday fits %s', (_name, text, expectedDate) => {
+  expect(suggestFields(text).yearTo).toBe(expectedDate);
+});

@@ -78,7 +78,7 @@ export const PLACE_ENDINGS = splitWords(`
 /** Public places and help desks, which have a facility suffix and are hardly ever the property. */
 export const PUBLIC_FACILITIES = splitWords(`
   公園 公民館 図書館 体育館 市民会館 区民会館 町会館 自治会館 保育園 幼稚園 区民センター 市民センター
-  コミュニティセンター コールセンター サービスセンター サポートセンター お客様センター
+  コミュニティセンター コールセンター サービスセンター サポートセンター お客様センター ホームセンター
 `);
 
 /** Foreign articles, which start the names of buildings and little else: ラ・トゥール芝. */

@@ -127,14 +127,47 @@ describe('deleting', () => {
     expect(await register.database.query('SELECT title FROM containers')).toEqual([{ title: '' }]);
   });
 
-  it('removes at start-up a file without a row and a photo without an owner', async () => {
+  it('removes at start-up a photo of no draft and no record', async () => {
     const { services, addAndReadPage } = await startPhotoRuntime();
     await addAndReadPage(randomUUID(), '請求書');
-    services.imagesByUri.set(services.photoStorage.getUri('orphan.jpg'), '');
 
     await startPhotoRuntime(services);
 
     expect(await services.photoStorage.listFileNames()).toEqual([]);
+  });
+
+  it('removes at start-up a file whose row a kill prevented', async () => {
+    const { services, containerId, addPage } = await startWithContainer();
+    services.databases.interceptStatement = (sql) =>
+      sql.startsWith('INSERT INTO photos') ? new Promise(() => {}) : undefined;
+    void addPage(containerId, '請求書');
+    await yieldToEventLoop();
+    expect(await services.photoStorage.listFileNames()).toHaveLength(1);
+
+    await startPhotoRuntime(services);
+
+    expect(await services.photoStorage.listFileNames()).toEqual([]);
+  });
+
+  it('removes at start-up the file of a removal that failed', async () => {
+    const { services, photoLibrary, containerId, addAndReadPage } = await startWithContainer();
+    await addAndReadPage(containerId, '請求書');
+    jest.spyOn(services.photoStorage, 'deleteFile').mockRejectedValueOnce(new Error('EIO'));
+    await expect(photoLibrary.removeContainerPhotos(containerId)).rejects.toThrow('EIO');
+
+    await startPhotoRuntime(services);
+
+    expect(await services.photoStorage.listFileNames()).toEqual([]);
+  });
+
+  it('keeps at start-up the photos of a record', async () => {
+    const { services, containerId, addAndReadPage } = await startWithContainer();
+    await addAndReadPage(containerId, '請求書');
+    await addAndReadPage(containerId, new Error('unreadable'));
+
+    await startPhotoRuntime(services);
+
+    expect(await services.photoStorage.listFileNames()).toHaveLength(2);
   });
 
   it('keeps on resume the photos of an open draft that could not be stored', async () => {

@@ -77,6 +77,7 @@ export function createPhotoLibrary(runtime: AppRuntime): PhotoLibrary {
 
     const id = services.idGenerator.createUuid();
     const fileName = `${id}.jpg`;
+    await privateDatabase.run('INSERT INTO unreferenced_files (fileName) VALUES (?)', [fileName]);
     await services.photoStorage.saveFile(await takePicture(), fileName);
     try {
       await privateDatabase.run(

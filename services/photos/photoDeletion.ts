@@ -8,30 +8,33 @@ export function truncateWriteAheadLog(privateDatabase: Database): Promise<void> 
   return privateDatabase.runScript('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
+async function deleteUnreferencedFiles({ privateDatabase, services }: AppRuntime): Promise<void> {
+  const rows = await privateDatabase.query<{ fileName: string }>(
+    'SELECT fileName FROM unreferenced_files',
+  );
+  for (const { fileName } of rows) await services.photoStorage.deleteFile(fileName);
+  await privateDatabase.run('DELETE FROM unreferenced_files');
+}
+
 /**
- * Deletes the rows and then the files, so that an interruption leaves only files without a row,
- * which `deleteOrphanedPhotos` finds.
+ * Deletes the rows and then the files, also those that an interrupted call left. It must not run
+ * while a photo is being stored, whose file is unreferenced until its row exists.
  */
 export async function deletePhotos(
-  { privateDatabase, services }: AppRuntime,
+  runtime: AppRuntime,
   column: 'id' | 'containerId',
   values: readonly string[],
 ): Promise<void> {
-  const deletedRows = await privateDatabase.transaction(async (executor) => {
-    const condition = `${column} IN ${JSON_LIST}`;
-    const parameters = [JSON.stringify(values)];
-    const rows = await executor.query<{ fileName: string }>(
-      `SELECT fileName FROM photos WHERE ${condition}`,
-      parameters,
-    );
-    await executor.run(`DELETE FROM photos WHERE ${condition}`, parameters);
+  await runtime.privateDatabase.transaction(async (executor) => {
+    await executor.run(`DELETE FROM photos WHERE ${column} IN ${JSON_LIST}`, [
+      JSON.stringify(values),
+    ]);
     await executor.run(
       'DELETE FROM dismissed_lines WHERE containerId NOT IN (SELECT containerId FROM photos)',
     );
-    return rows;
   });
-  for (const { fileName } of deletedRows) await services.photoStorage.deleteFile(fileName);
-  await truncateWriteAheadLog(privateDatabase);
+  await deleteUnreferencedFiles(runtime);
+  await truncateWriteAheadLog(runtime.privateDatabase);
 }
 
 export async function deleteExpiredPhotos(runtime: AppRuntime): Promise<void> {
@@ -45,18 +48,13 @@ export async function deleteExpiredPhotos(runtime: AppRuntime): Promise<void> {
  * start-up: later, a screen can hold a draft that could not be stored.
  */
 export async function deleteOrphanedPhotos(runtime: AppRuntime): Promise<void> {
-  const { privateDatabase, register, services } = runtime;
+  const { privateDatabase, register } = runtime;
   // Drafts are excluded first: a record commits before its draft is deleted, so neither is missed.
   const ownerRows = await privateDatabase.query<{ containerId: string }>(
-    'SELECT containerId FROM photos EXCEPT SELECT containerId FROM capture_drafts',
+    `SELECT containerId FROM photos WHERE isApplied = 0
+     EXCEPT SELECT containerId FROM capture_drafts`,
   );
   const ownerIds = ownerRows.map(({ containerId }) => containerId);
   const unknownIds = await selectUnknownContainerIds(register.database, ownerIds);
   await deletePhotos(runtime, 'containerId', unknownIds);
-
-  const fileRows = await privateDatabase.query<{ fileName: string }>('SELECT fileName FROM photos');
-  const referencedFileNames = new Set(fileRows.map(({ fileName }) => fileName));
-  for (const fileName of await services.photoStorage.listFileNames()) {
-    if (!referencedFileNames.has(fileName)) await services.photoStorage.deleteFile(fileName);
-  }
 }

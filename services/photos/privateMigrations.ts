@@ -14,8 +14,17 @@ const CREATE_PHOTO_TABLES = `
 
   CREATE INDEX photos_by_container ON photos (containerId);
   CREATE INDEX photos_unread ON photos (readState) WHERE readState = 'unread';
-  CREATE INDEX photos_unapplied ON photos (containerId) WHERE readState = 'read' AND isApplied = 0;
+  CREATE INDEX photos_unapplied ON photos (containerId) WHERE isApplied = 0;
   CREATE INDEX photos_full_size ON photos (isDownsized) WHERE isDownsized = 0;
+
+  -- Files that may exist without a row in photos, so that no clean-up has to list the directory.
+  CREATE TABLE unreferenced_files (fileName TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+  CREATE TRIGGER reference_file AFTER INSERT ON photos BEGIN
+    DELETE FROM unreferenced_files WHERE fileName = new.fileName;
+  END;
+  CREATE TRIGGER unreference_file AFTER DELETE ON photos BEGIN
+    INSERT INTO unreferenced_files (fileName) VALUES (old.fileName);
+  END;
 
   -- Suggested lines that the user deleted or rewrote. They are recognised text, so they never sync.
   CREATE TABLE dismissed_lines (

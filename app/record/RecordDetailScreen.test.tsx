@@ -207,6 +207,20 @@ describe('status', () => {
     });
   });
 
+  it('gives an undecided record the default heading when its own is cleared', async () => {
+    const app = await renderRecord({
+      title: 'Leases',
+      status: 'undecided',
+      undecidedReason: 'other',
+    });
+    await tap(/^Heading:/);
+
+    await fillField('Heading', '');
+    await tap('Save');
+
+    expect(await readRecord(app)).toMatchObject({ title: '(undecided)' });
+  });
+
   it('is confirmed with one tap when it has a heading and nothing to suggest', async () => {
     const app = await renderRecord({ status: 'undecided', undecidedReason: 'other' });
     await photographPages(app, LEASE_PAGE);

@@ -26,6 +26,9 @@ export function SavedView({ savedContainer, onNext, onOpenRecord }: SavedViewPro
   const isUndecided = container.status === 'undecided';
   const announcement = t('capture.saved.toast', { labelNo: savedContainer.labelNo });
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useEffect(() => {
+    if (container.deleted) onNext();
+  }, [container.deleted, onNext]);
 
   return (
     <Screen

@@ -16,7 +16,7 @@ import { CandidateChips } from '../capture/CandidateChips';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { LocationTile } from './LocationTile';
-import { ValueTile } from './ValueTile';
+import { ValueTile, type ValueTileProps } from './ValueTile';
 
 export type RecordField = SuggestedField | 'location' | 'status';
 
@@ -48,26 +48,23 @@ export function RecordTiles(props: RecordTilesProps): ReactNode {
   const getEditHandler = (field: RecordField): (() => void) | undefined =>
     container.deleted ? undefined : () => onEdit(field);
 
-  function renderTile(field: SuggestedField, value: string, detail?: string): ReactNode {
+  function getTileProps(field: SuggestedField, value: string): ValueTileProps {
     const version = container.fieldVersions[field];
-    return (
-      <ValueTile
-        icon={FIELD_ICONS[field]}
-        label={t(`common.fields.${field}`)}
-        value={value}
-        detail={detail}
-        isManual={version.manual && value !== ''}
-        isHighlighted={isSuggestedAfter(version, openedAt) && value !== ''}
-        onPress={getEditHandler(field)}
-      />
-    );
+    return {
+      icon: FIELD_ICONS[field],
+      label: t(`common.fields.${field}`),
+      value,
+      isManual: version.manual && value !== '',
+      isHighlighted: isSuggestedAfter(version, openedAt) && value !== '',
+      onPress: getEditHandler(field),
+    };
   }
 
   function renderTextTile(field: DetailTextField): ReactNode {
     const value = container[field];
+    const valueText = field === 'title' && value ? formatTitle(value, t) : value;
     return (
-      <View style={styles.cell}>
-        {renderTile(field, field === 'title' && value ? formatTitle(value, t) : value)}
+      <ValueTile {...getTileProps(field, valueText)}>
         {candidates && !container.deleted && (
           <View style={styles.chips}>
             <CandidateChips
@@ -78,7 +75,7 @@ export function RecordTiles(props: RecordTilesProps): ReactNode {
             />
           </View>
         )}
-      </View>
+      </ValueTile>
     );
   }
 
@@ -91,31 +88,24 @@ export function RecordTiles(props: RecordTilesProps): ReactNode {
           {renderTextTile('docType')}
           {renderTextTile('propertyName')}
         </View>
-        <View style={styles.cell}>
-          {renderTile(
-            'dateSpan',
-            formatDateSpan(container),
-            formatDateSpan(container, formatEraDate),
-          )}
-        </View>
+        <ValueTile
+          {...getTileProps('dateSpan', formatDateSpan(container))}
+          detail={formatDateSpan(container, formatEraDate)}
+        />
         <View style={styles.row}>
-          <View style={styles.cell}>
-            <ValueTile
-              icon={isUndecided ? 'flag-outline' : 'checkmark-circle-outline'}
-              tone={isUndecided ? 'warning' : 'success'}
-              label={t('common.fields.status')}
-              value={t(`common.statuses.${container.status}`)}
-              onPress={getEditHandler('status')}
-            />
-          </View>
-          <View style={styles.cell}>
-            <ValueTile
-              icon="eye-outline"
-              label={t('record.lastSeen')}
-              value={container.lastSeenAt ? formatDate(container.lastSeenAt) : ''}
-              placeholder={t('record.neverSeen')}
-            />
-          </View>
+          <ValueTile
+            icon={isUndecided ? 'flag-outline' : 'checkmark-circle-outline'}
+            tone={isUndecided ? 'warning' : 'success'}
+            label={t('common.fields.status')}
+            value={t(`common.statuses.${container.status}`)}
+            onPress={getEditHandler('status')}
+          />
+          <ValueTile
+            icon="eye-outline"
+            label={t('record.lastSeen')}
+            value={container.lastSeenAt ? formatDate(container.lastSeenAt) : ''}
+            placeholder={t('record.neverSeen')}
+          />
         </View>
       </Card>
     </View>
@@ -127,6 +117,5 @@ const useStyles = createThemedStyles((colors) => ({
   // The gaps show the grid's colour as lines, wherever a row wraps.
   grid: { overflow: 'hidden', gap: StyleSheet.hairlineWidth, backgroundColor: colors.border },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: StyleSheet.hairlineWidth },
-  cell: { flexGrow: 1, minWidth: '49%', maxWidth: '100%', backgroundColor: colors.card },
   chips: { paddingHorizontal: SPACING.md },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Icon, type IconName } from '../ui/Icon';
 
-interface ValueTileProps {
+export interface ValueTileProps extends PropsWithChildren {
   icon: IconName;
   label: string;
   value: string;
@@ -23,9 +23,9 @@ interface ValueTileProps {
   onPress?: () => void;
 }
 
-/** One field of a record, in a cell of `RecordTiles`. */
+/** One field of a record, with `children` under it. Two share a row when both values fit. */
 export function ValueTile(props: ValueTileProps): ReactNode {
-  const { icon, label, value, detail, tone, isManual, isHighlighted, onPress } = props;
+  const { icon, label, value, detail, tone, isManual, isHighlighted, onPress, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -33,42 +33,42 @@ export function ValueTile(props: ValueTileProps): ReactNode {
   const captionTone = isHighlighted ? 'primary' : 'muted';
 
   return (
-    <Pressable
-      role={onPress && 'button'}
-      aria-label={`${label}: ${valueText}`}
-      disabled={!onPress}
-      onPress={() => onPress?.()}
-      style={({ pressed }) => [
-        styles.tile,
-        isHighlighted && styles.highlighted,
-        pressed && styles.pressed,
-      ]}
-    >
-      <View style={styles.labelRow}>
-        <Icon name={icon} size={16} color={tone && colors[tone].text} />
-        <AppText variant="caption" tone={captionTone} style={styles.label}>
-          {label}
+    <View style={[styles.tile, isHighlighted && styles.highlighted]}>
+      <Pressable
+        role={onPress && 'button'}
+        aria-label={`${label}: ${valueText}`}
+        disabled={!onPress}
+        onPress={() => onPress?.()}
+        style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+      >
+        <View style={styles.labelRow}>
+          <Icon name={icon} size={16} color={tone && colors[tone].text} />
+          <AppText variant="caption" tone={captionTone} style={styles.label}>
+            {label}
+          </AppText>
+          {isManual && (
+            <View style={styles.badge}>
+              <Badge label={t('common.manual')} />
+            </View>
+          )}
+        </View>
+        <AppText variant={value ? 'rowTitle' : 'body'} tone={value ? tone : 'muted'}>
+          {valueText}
         </AppText>
-        {isManual && (
-          <View style={styles.badge}>
-            <Badge label={t('common.manual')} />
-          </View>
-        )}
-      </View>
-      <AppText variant={value ? 'rowTitle' : 'body'} tone={value ? tone : 'muted'}>
-        {valueText}
-      </AppText>
-      {detail ? (
-        <AppText variant="caption" tone={captionTone}>
-          {detail}
-        </AppText>
-      ) : null}
-    </Pressable>
+        {detail ? (
+          <AppText variant="caption" tone={captionTone}>
+            {detail}
+          </AppText>
+        ) : null}
+      </Pressable>
+      {children}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: { flexGrow: 1, paddingHorizontal: SPACING.row, paddingVertical: SPACING.sm },
+  tile: { flexGrow: 1, minWidth: '49%', maxWidth: '100%', backgroundColor: colors.card },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.row, paddingVertical: SPACING.sm },
   highlighted: { backgroundColor: colors.primary.tint },
   pressed: { backgroundColor: colors.pressed },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -1,8 +1,4 @@
-import {
-  type Container,
-  UNDECIDED_TITLE,
-  type UndecidedReason,
-} from '@/domain/containers/container';
+import { type Container, UNDECIDED_TITLE } from '@/domain/containers/container';
 import { changeContainer } from '@/domain/containers/containerChanges';
 import { type InventoryLine, isManualLine } from '@/domain/containers/inventoryLine';
 import { isSameInventoryLine } from '@/domain/suggestions/isSameInventoryLine';
@@ -77,21 +73,10 @@ export function planSuggestedLines(sources: LineSources): LinePlan {
   return plan;
 }
 
-/** Only an undecided record has the default title. `undecidedReason` is `null` to confirm. */
-export function changeStatus(
-  container: Container,
-  undecidedReason: UndecidedReason | null,
-  updatedAt: string,
-): Container {
-  const status = undecidedReason === null ? 'confirmed' : 'undecided';
-  const changed = changeContainer(
-    container,
-    { status, undecidedReason },
-    { updatedAt, manual: true },
-  );
-  if (formatDetailTexts(container).title !== '') return changed;
-
-  const title = status === 'undecided' ? UNDECIDED_TITLE : '';
+/** Gives an undecided record without a title the default one, and takes it from a confirmed one. */
+export function applyDefaultTitle(container: Container, updatedAt: string): Container {
+  if (formatDetailTexts(container).title !== '') return container;
+  const title = container.status === 'undecided' ? UNDECIDED_TITLE : '';
   const { manual } = container.fieldVersions.title;
-  return changeContainer(changed, { title }, { updatedAt, manual });
+  return changeContainer(container, { title }, { updatedAt, manual });
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Container, ContainerValues, UndecidedReason } from '@/domain/containers/container';
-import { markContainerUndecided } from '@/services/capture/recordCommands';
+import { saveContainerChanges } from '@/services/capture/recordCommands';
 import { markContainersSeen, updateContainers } from '@/services/containers/containerCommands';
 import { requestConfirmation } from '@/stores/dialogStore';
 import { showToast } from '@/stores/toasts';
@@ -29,14 +29,18 @@ export function useRecordActions(container: Container, onDeleted: () => void): R
   const showUndoToast = useUndoToast();
   const { restoreContainer, restoreSheet } = useRestoreContainer();
 
+  function saveChanges(changes: Partial<ContainerValues>): Promise<void> {
+    return register.write((transaction) => saveContainerChanges(transaction, id, changes));
+  }
+
   const markSeen = useAction(async () => {
     await register.write((transaction) => markContainersSeen(transaction, [id]));
     services.system.triggerHaptic('success');
     showToast({ message: t('record.markedSeen'), tone: 'success' });
   });
 
-  const markUndecided = useAction((reason: UndecidedReason) =>
-    register.write((transaction) => markContainerUndecided(transaction, id, reason)),
+  const markUndecided = useAction((undecidedReason: UndecidedReason) =>
+    saveChanges({ status: 'undecided', undecidedReason }),
   );
 
   const deleteRecord = useAction(async () => {
@@ -55,9 +59,7 @@ export function useRecordActions(container: Container, onDeleted: () => void): R
   });
 
   return {
-    saveChanges: async (changes) => {
-      await register.write((transaction) => updateContainers(transaction, [id], changes));
-    },
+    saveChanges,
     markUndecided,
     markSeen,
     deleteRecord,

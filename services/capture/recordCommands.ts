@@ -1,11 +1,11 @@
 import type { DetailValues } from '@/domain/capture/detailFields';
 import type { PhotoSuggestions } from '@/domain/capture/photoSuggestions';
 import {
-  changeStatus,
+  applyDefaultTitle,
   getSuggestedChanges,
   planSuggestedLines,
 } from '@/domain/capture/recordSuggestions';
-import type { UndecidedReason } from '@/domain/containers/container';
+import type { ContainerValues } from '@/domain/containers/container';
 import { changeContainer } from '@/domain/containers/containerChanges';
 
 import { transformContainers } from '../containers/containerCommands';
@@ -26,10 +26,11 @@ export async function confirmContainer(
 ): Promise<void> {
   const updatedAt = transaction.timestamp;
   await transformContainers(transaction, [containerId], (container) => {
-    const edited = changeContainer(container, manualValues, { updatedAt, manual: true });
+    const manualChanges = { ...manualValues, status: 'confirmed' } as const;
+    const edited = changeContainer(container, manualChanges, { updatedAt, manual: true });
     const changes = { ...getSuggestedChanges(edited, values), ...manualValues };
     const filled = changeContainer(edited, changes, { updatedAt, manual: false });
-    return changeStatus(filled, null, updatedAt);
+    return applyDefaultTitle(filled, updatedAt);
   });
 
   const { newTexts } = planSuggestedLines({
@@ -42,12 +43,14 @@ export async function confirmContainer(
   await appendInventoryLines(transaction, containerId, newLines);
 }
 
-export async function markContainerUndecided(
+/** Stores an edit of Record detail. */
+export async function saveContainerChanges(
   transaction: RegisterTransaction,
   containerId: string,
-  reason: UndecidedReason,
+  changes: Partial<ContainerValues>,
 ): Promise<void> {
+  const updatedAt = transaction.timestamp;
   await transformContainers(transaction, [containerId], (container) =>
-    changeStatus(container, reason, transaction.timestamp),
+    applyDefaultTitle(changeContainer(container, changes, { updatedAt, manual: true }), updatedAt),
   );
 }

@@ -6,6 +6,7 @@ import {
   INVOICE_PAGE,
   LEASE_LINE,
   LEASE_PAGE,
+  openRecord,
   openTab,
   photographPages,
   readRecords,
@@ -126,6 +127,17 @@ it('shows the number to put on the box after saving', async () => {
 
   expect(screen.getByText('Put this number on the container')).toBeOnTheScreen();
   expect(screen.getAllByText('D-000001')[0]).toBeOnTheScreen();
+});
+
+it('goes on to the next container when the one just saved is deleted', async () => {
+  await renderApp();
+  await startCapture();
+  await tap('Save');
+  await openRecord();
+
+  for (const name of ['More actions', 'Delete record', 'Delete']) await tap(name);
+
+  expect(getFieldValue('Number')).toBe('D-000002');
 });
 
 it('saves once for a double tap', async () => {

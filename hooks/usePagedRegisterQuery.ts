@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
@@ -25,9 +26,11 @@ export function usePagedRegisterQuery<Row>(
   const { register } = useRuntime();
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const query = useQuery({
-    queryKey: [REGISTER_QUERY_KEY, ...queryKey, limit],
+    queryKey: [REGISTER_QUERY_KEY, queryKey, limit],
     queryFn: () => read(register.database, limit),
-    placeholderData: keepPreviousData,
+    // The rows stay while another `limit` loads, but not while another list does.
+    placeholderData: (previousRows, previousQuery) =>
+      isEqual(previousQuery?.queryKey[1], queryKey) ? previousRows : undefined,
     subscribed: useIsFocused(),
   });
 

@@ -28,6 +28,16 @@ async function openWithDeletedLease({ isNumberReused = false } = {}) {
   await openRecentlyDeleted();
 }
 
+async function deletePhotographedRecord() {
+  const app = await renderApp();
+  await startCapture();
+  await photographPages(app, '請求書');
+  await tap('Save');
+  await openTab('Search');
+  for (const name of [/^D-000001/, 'More actions', 'Delete record', 'Delete']) await tap(name);
+  return app;
+}
+
 it('restores a record with its inventory', async () => {
   await openWithDeletedLease();
 
@@ -39,13 +49,22 @@ it('restores a record with its inventory', async () => {
   expect(await screen.findByText('302号室')).toBeOnTheScreen();
 });
 
-it('says how much longer the photos are kept', async () => {
-  const app = await renderApp();
-  await startCapture();
-  await photographPages(app, '請求書');
-  await tap('Save');
+it('restores a record with its photos on the last day that they are kept', async () => {
+  const app = await deletePhotographedRecord();
+  app.services.clock.advanceTime(29 * DAY_MS);
+  await app.restartApp();
+  await openRecentlyDeleted();
+
+  await tap('Restore D-000001');
+
   await openTab('Search');
-  for (const name of [/^D-000001/, 'More actions', 'Delete record', 'Delete']) await tap(name);
+  await tap(/^D-000001/);
+  expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+  expect(await app.services.photoStorage.listFileNames()).not.toHaveLength(0);
+});
+
+it('says how much longer the photos are kept', async () => {
+  const app = await deletePhotographedRecord();
 
   app.services.clock.advanceTime(10 * DAY_MS);
   await openRecentlyDeleted();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MoveDestination } from '@/components/locations/MoveDestination';
 import { MoveSelectionList } from '@/components/locations/MoveSelectionList';
-import { ScannerPanel } from '@/components/locations/ScannerPanel';
-import { TypeNumberSheet } from '@/components/locations/TypeNumberSheet';
+import { ScannerPanel } from '@/components/scanning/ScannerPanel';
+import { TypeNumberButton } from '@/components/scanning/TypeNumberButton';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -26,7 +26,6 @@ export function BulkMoveScreen({ navigation, route }: ScreenProps<'BulkMove'>): 
   const [stepIndex, setStepIndex] = useState(
     containerIds.length > 0 ? DESTINATION_STEP_INDEX : CONTAINERS_STEP_INDEX,
   );
-  const [isTyping, setIsTyping] = useState(false);
   const [hasMoved, setHasMoved] = useState(false);
   const confirmDiscard = useDiscardConfirmation();
   const selection = useMoveSelection(containerIds);
@@ -46,11 +45,7 @@ export function BulkMoveScreen({ navigation, route }: ScreenProps<'BulkMove'>): 
   const isSelecting = stepIndex === CONTAINERS_STEP_INDEX;
   const footer = isSelecting ? (
     <ButtonRow>
-      <Button
-        variant="outline"
-        label={t('storeroom.typing.open')}
-        onPress={() => setIsTyping(true)}
-      />
+      <TypeNumberButton onSubmit={selection.addLabelNo} />
       <Button
         label={t('common.next')}
         isDisabled={count === 0}
@@ -86,9 +81,6 @@ export function BulkMoveScreen({ navigation, route }: ScreenProps<'BulkMove'>): 
         <MoveSelectionList containers={containers} onRemove={selection.removeContainer} />
       ) : (
         <MoveDestination containers={containers} move={move} />
-      )}
-      {isTyping && (
-        <TypeNumberSheet onSubmit={selection.addLabelNo} onClose={() => setIsTyping(false)} />
       )}
     </Screen>
   );

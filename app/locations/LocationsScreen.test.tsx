@@ -29,6 +29,18 @@ it('lists the shelves of a site in natural order, with counts', async () => {
   expect(rows[0]).toHaveAccessibleName('棚2, 2 containers');
 });
 
+it('offers Capture after the last container is deleted', async () => {
+  await openLocations((register) => addContainer(register, { shelf: 'Shelf 1' }));
+  for (const name of [/^Warehouse A,/, /^Shelf 1,/, /^D-000001/]) await tap(name);
+  for (const name of ['More actions', 'Delete record', 'Delete']) await tap(name);
+
+  await tap('Back to the list');
+  await tap('Back to the list');
+
+  expect(screen.getByText('No locations yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Capture a container' })).toBeOnTheScreen();
+});
+
 describe('renaming', () => {
   async function requestMerge() {
     await tap(/^Warehouse A,/);

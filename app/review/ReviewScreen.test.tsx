@@ -70,7 +70,7 @@ it('resolves a number that is used twice by giving one container the next number
   const app = await openReview(seedDuplicateNumber);
 
   const [renumberButton] = await screen.findAllByRole('button', {
-    name: 'Give this one a new number',
+    name: /^Give this one a new number/,
   });
   await app.user.press(renumberButton);
   await app.user.press(await screen.findByRole('button', { name: 'Change number' }));

@@ -38,7 +38,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactNode {
           title={t('review.empty')}
           message={t('review.emptyMessage')}
         >
-          <Button variant="outline" label={t('review.startStocktake')} onPress={openStocktakes} />
+          <Button variant="outline" label={t('stocktake.start')} onPress={openStocktakes} />
         </EmptyState>
       );
     }

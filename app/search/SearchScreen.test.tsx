@@ -1,5 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { SEARCH_PAGE_SIZE } from '@/services/search/searchContainers';
+import { fillField, tap } from '@/test/support/captureSteps';
 import { createTestServices } from '@/test/support/createTestServices';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { addContainer } from '@/test/support/testRegister';
@@ -126,4 +128,85 @@ it('starts a selection with a long press', async () => {
   await app.user.longPress(await screen.findByRole('button', { name: /^D-000001/ }));
 
   expect(screen.getByRole('button', { name: 'Move 1 container' })).toBeEnabled();
+});
+
+it('moves the selected results', async () => {
+  const app = await renderApp({ seed: seedTwoContainers });
+  await tap('Select');
+  await app.user.press(screen.getByRole('checkbox', { name: /^D-000002/ }));
+  await tap('Move 1 container');
+  await fillField('Site', '別館');
+
+  await tap('Move 1 container');
+
+  expect(await screen.findByRole('button', { name: 'D-000002, 請求書綴, 別館' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'D-000001, 契約一式, 本社 › 棚1' })).toBeOnTheScreen();
+});
+
+it('registers a typed number that has no record', async () => {
+  const app = await renderApp({ seed: seedTwoContainers });
+  await app.user.paste(screen.getByRole('searchbox'), '123');
+
+  await tap('Register D-000123');
+  await fillField('Site', '本社');
+  await tap('Save');
+
+  await waitFor(() => expect(listShownLabelNos()).toEqual(['D-000123']));
+});
+
+describe('with more results than one page', () => {
+  const ROW_HEIGHT = 100;
+  const VIEWPORT_HEIGHT = 900;
+  const isNextPageStatement = (sql) => isSearchStatement(sql) && sql.includes('< (?, ?, ?)');
+
+  /** D-000001 is the only result of the second page. */
+  async function seedTwoPages(register) {
+    for (let index = 0; index <= SEARCH_PAGE_SIZE; index++) await addContainer(register);
+  }
+
+  async function scrollToEnd() {
+    const [row] = await screen.findAllByRole('button', { name: /^D-\d{6}/ });
+    const contentHeight = ROW_HEIGHT * (SEARCH_PAGE_SIZE + 1);
+    fireEvent.scroll(row, {
+      nativeEvent: {
+        contentOffset: { x: 0, y: contentHeight - VIEWPORT_HEIGHT },
+        contentSize: { height: contentHeight },
+        layoutMeasurement: { height: VIEWPORT_HEIGHT },
+      },
+    });
+    await advanceTime(200);
+  }
+
+  async function failNextPage() {
+    const app = await renderApp({ seed: seedTwoPages });
+    app.services.databases.interceptStatement = (sql) => {
+      if (isNextPageStatement(sql)) throw new Error('injected failure');
+    };
+    await scrollToEnd();
+    await screen.findByText('Could not load more results.');
+    return app;
+  }
+
+  it('loads the next page at the end of the list', async () => {
+    await renderApp({ seed: seedTwoPages });
+
+    await scrollToEnd();
+
+    await waitFor(() => expect(listShownLabelNos()).toContain('D-000001'));
+  });
+
+  it('keeps the rows when the next page fails', async () => {
+    await failNextPage();
+
+    expect(listShownLabelNos()).toContain('D-000002');
+  });
+
+  it('loads the failed page on retry', async () => {
+    const app = await failNextPage();
+    app.services.databases.interceptStatement = () => undefined;
+
+    await tap('Try again');
+
+    await waitFor(() => expect(listShownLabelNos()).toContain('D-000001'));
+  });
 });

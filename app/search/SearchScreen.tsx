@@ -56,7 +56,9 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
     }
     // An empty placeholder belongs to the previous request, and must not flash the first-run state.
     const isAwaitingHome = isHome && search.isPlaceholderData && search.data?.length === 0;
-    if (!search.data || search.isError || isAwaitingHome) return <QueryFallback query={search} />;
+    // Rows that could not be refreshed may show an old location, so they are not kept.
+    if (!search.data || search.isRefetchError || isAwaitingHome)
+      return <QueryFallback query={search} />;
     if (search.data.length === 0) {
       return isHome ? (
         <FirstRunState
@@ -83,7 +85,8 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
         selection={selection}
         header={isHome ? overview : null}
         onOpenContainer={openContainer}
-        onEndReached={() => void search.fetchNextPage({ cancelRefetch: false })}
+        hasNextPageFailed={search.isFetchNextPageError}
+        onLoadMore={() => void search.fetchNextPage({ cancelRefetch: false })}
       />
     );
   }
@@ -115,7 +118,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
             label={
               selectedIds.length === 0
                 ? t('search.selectHint')
-                : t('search.moveSelected', { count: selectedIds.length })
+                : t('storeroom.move.submit', { count: selectedIds.length })
             }
             isDisabled={selectedIds.length === 0}
             onPress={() => {

@@ -18,6 +18,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const { formatDate } = useTimestampFormat();
   const lastBackupAt = useLastBackupAt();
 
+  function formatLastBackup(): string | undefined {
+    if (lastBackupAt === null) return t('settings.noBackup');
+    return lastBackupAt && t('settings.lastBackup', { date: formatDate(lastBackupAt) });
+  }
+
   return (
     <Screen title={t('common.tabs.settings')}>
       <ScreenScroll>
@@ -49,11 +54,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             <MenuRow
               icon="shield-checkmark-outline"
               title={t('settings.backup')}
-              subtitle={
-                lastBackupAt
-                  ? t('settings.lastBackup', { date: formatDate(lastBackupAt) })
-                  : t('settings.noBackup')
-              }
+              subtitle={formatLastBackup()}
               onPress={() => navigation.navigate('Backup')}
             />
             <MenuRow

@@ -17,7 +17,6 @@ async function openStocktake({
 } = {}) {
   const app = await renderApp({ services, seed });
   await tap('Stocktake');
-  await tap('Start a stocktake');
   await tap(scopeName);
   await screen.findByRole('button', { name: 'Finish' });
   return app;
@@ -219,6 +218,34 @@ describe('scanning', () => {
   });
 });
 
+describe('finishing', () => {
+  it('asks first while containers are missing', async () => {
+    await openStocktake();
+
+    await tap('Finish');
+
+    expect(screen.getByText(/2 containers will be reported missing/)).toBeOnTheScreen();
+  });
+
+  it('does not ask when everything is found', async () => {
+    const app = await openStocktake({ scopeName: /Shelf 2/ });
+    await app.scanCode('D-000003');
+
+    await tap('Finish');
+
+    expect(await screen.findByText('Nothing is missing')).toBeOnTheScreen();
+  });
+
+  it('lets the next stocktake start from the list', async () => {
+    await openStocktake();
+    await finishStocktake();
+
+    for (const name of ['Back', 'Start a stocktake', /^Shelf 2/]) await tap(name);
+
+    expect(await screen.findByLabelText('Remaining 1')).toBeOnTheScreen();
+  });
+});
+
 describe('the report', () => {
   it('is shared as CSV', async () => {
     const app = await openStocktake();
@@ -264,6 +291,6 @@ describe('the report', () => {
     await tap('Delete stocktake');
     await tap('Delete');
 
-    expect(await screen.findByText('No stocktakes yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Where will you check?')).toBeOnTheScreen();
   });
 });

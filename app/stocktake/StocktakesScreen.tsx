@@ -2,13 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoLocations } from '@/components/locations/NoLocations';
-import { ScopeSheet } from '@/components/stocktake/ScopeSheet';
+import { ScopePicker } from '@/components/stocktake/ScopePicker';
 import { StocktakeRow } from '@/components/stocktake/StocktakeRow';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
 import { useStartStocktake } from '@/hooks/stocktake/useStartStocktake';
 import { useFieldValues } from '@/hooks/useFieldValues';
 import { usePagedRegisterQuery } from '@/hooks/usePagedRegisterQuery';
@@ -47,11 +49,12 @@ export function StocktakesScreen({ navigation }: ScreenProps<'Stocktakes'>): Rea
     return sites.length === 0 ? (
       <NoLocations onCapture={() => navigation.navigate('CaptureTab')} />
     ) : (
-      <EmptyState
-        icon="clipboard-outline"
-        title={t('stocktake.emptyTitle')}
-        message={t('stocktake.emptyMessage')}
-      />
+      <ScreenScroll>
+        <Notice tone="primary" icon="clipboard-outline" message={t('stocktake.introduction')} />
+        <Section title={t('stocktake.chooseScope')}>
+          <ScopePicker sites={sites} onSelect={start.run} />
+        </Section>
+      </ScreenScroll>
     );
   }
 
@@ -60,7 +63,7 @@ export function StocktakesScreen({ navigation }: ScreenProps<'Stocktakes'>): Rea
       title={t('stocktake.title')}
       onBack={navigation.goBack}
       footer={
-        Boolean(sites?.length) && (
+        Boolean(sites?.length && query.data?.length) && (
           <Button
             isLarge
             icon="scan-outline"
@@ -72,7 +75,9 @@ export function StocktakesScreen({ navigation }: ScreenProps<'Stocktakes'>): Rea
     >
       {renderContent()}
       {isChoosing && sites && (
-        <ScopeSheet sites={sites} onSelect={start.run} onClose={() => setIsChoosing(false)} />
+        <Sheet title={t('stocktake.chooseScope')} onClose={() => setIsChoosing(false)}>
+          <ScopePicker sites={sites} onSelect={start.run} />
+        </Sheet>
       )}
     </Screen>
   );

@@ -6,8 +6,8 @@ import type { Container } from '@/domain/containers/container';
 import { isFarAhead } from '@/domain/labels/labelRange';
 import { parseLabelNo } from '@/domain/labels/parseLabelNo';
 import { useAction } from '@/hooks/useAction';
+import { useFarAheadConfirmation } from '@/hooks/useFarAheadConfirmation';
 import { formatErrorMessage, formatTitle } from '@/locales/formatMessages';
-import { requestConfirmation } from '@/stores/dialogStore';
 
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -26,24 +26,17 @@ interface RenumberSheetProps {
 export function RenumberSheet(props: RenumberSheetProps): ReactNode {
   const { owner, suggestedLabelNo, onSubmit, onClose } = props;
   const { t } = useTranslation();
+  const confirmFarAhead = useFarAheadConfirmation();
   const { control, handleSubmit, setError } = useForm({
     defaultValues: { labelText: suggestedLabelNo ?? '' },
   });
-
-  async function confirmGap(labelNo: string): Promise<boolean> {
-    if (suggestedLabelNo === null || !isFarAhead(labelNo, suggestedLabelNo)) return true;
-    return requestConfirmation({
-      title: t('capture.labelNo.farAheadTitle', { labelNo }),
-      message: t('capture.labelNo.farAheadMessage', { nextLabelNo: suggestedLabelNo }),
-      confirmLabel: t('capture.labelNo.farAheadConfirm'),
-    });
-  }
 
   const submit = useAction(() =>
     handleSubmit(async ({ labelText }) => {
       const labelNo = parseLabelNo(labelText);
       if (!labelNo) return setError('labelText', { message: 'invalidLabelNo' });
-      if (!(await confirmGap(labelNo))) return;
+      const needsConfirmation = suggestedLabelNo !== null && isFarAhead(labelNo, suggestedLabelNo);
+      if (needsConfirmation && !(await confirmFarAhead(labelNo, suggestedLabelNo))) return;
       await onSubmit(labelNo).catch((error: unknown) =>
         setError('labelText', { message: formatErrorMessage(error, t) }),
       );

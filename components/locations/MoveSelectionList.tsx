@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/layout';
 import { useColors } from '@/contexts/ThemeContext';
 import type { ContainerSummary } from '@/domain/containers/container';
 
@@ -30,6 +32,7 @@ export function MoveSelectionList({ containers, onRemove }: MoveSelectionListPro
               color={colors.secondaryText}
               label={t('storeroom.move.remove', { labelNo: item.labelNo })}
               onPress={() => onRemove(item.id)}
+              style={styles.removeButton}
             />
           }
         />
@@ -38,3 +41,7 @@ export function MoveSelectionList({ containers, onRemove }: MoveSelectionListPro
     />
   );
 }
+
+const styles = StyleSheet.create({
+  removeButton: { marginHorizontal: -SPACING.row },
+});

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { LocationScope } from '@/domain/stocktake/stocktake';
+import type { LocationScope } from '@/domain/locations/locationScope';
 import { requiredTextSchema } from '@/domain/validation/fieldSchemas';
 import { useRenameLocation } from '@/hooks/locations/useRenameLocation';
 import { useAction } from '@/hooks/useAction';

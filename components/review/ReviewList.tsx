@@ -9,8 +9,8 @@ import type { ReviewContainer, ReviewGroup } from '@/services/review/reviewQueri
 import { ContainerRow } from '../containers/ContainerRow';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
-import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';
+import { DuplicateRow } from './DuplicateRow';
 import { describeCause } from './reviewCauses';
 
 interface ReviewListProps {
@@ -56,27 +56,26 @@ export function ReviewList({ groups, onOpenContainer, onRenumber }: ReviewListPr
 
   function renderItem({ item: { group, container } }: { item: ReviewListItem }): ReactElement {
     if (!container) return <GroupHeader group={group} />;
+    const onPress = (): void => onOpenContainer(container.id);
+    if (group.cause === 'duplicate') {
+      return (
+        <DuplicateRow
+          container={container}
+          onPress={onPress}
+          onRenumber={() => onRenumber(container)}
+        />
+      );
+    }
     const { icon, tone } = describeCause(group.cause, t);
     const { missingSince } = container;
     return (
-      <>
-        <ContainerRow
-          container={container}
-          icon={icon}
-          tone={tone}
-          detail={missingSince && t('review.missingSince', { date: formatDate(missingSince) })}
-          onPress={() => onOpenContainer(container.id)}
-        />
-        {group.cause === 'duplicate' && (
-          <Button
-            variant="text"
-            icon="pricetag-outline"
-            label={t('review.renumber')}
-            onPress={() => onRenumber(container)}
-            style={styles.renumberButton}
-          />
-        )}
-      </>
+      <ContainerRow
+        container={container}
+        icon={icon}
+        tone={tone}
+        detail={missingSince && t('review.missingSince', { date: formatDate(missingSince) })}
+        onPress={onPress}
+      />
     );
   }
 
@@ -94,5 +93,4 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.xs, paddingTop: SPACING.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flexShrink: 1 },
-  renumberButton: { alignSelf: 'flex-end' },
 });

@@ -1,13 +1,17 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { selectMatchingTexts } from '@/domain/search/selectMatchingTexts';
+import { SPACING } from '@/constants/layout';
 import { parseSearchTerms } from '@/domain/search/searchText';
+import { selectMatchingTexts } from '@/domain/search/selectMatchingTexts';
 import type { Selection } from '@/hooks/search/useSelection';
 import type { SearchRequest, SearchResult } from '@/services/search/searchContainers';
 
 import { ContainerRow } from '../containers/ContainerRow';
 import { CardList } from '../ui/CardList';
+import { Notice } from '../ui/Notice';
 
 interface SearchResultListProps {
   request: SearchRequest;
@@ -15,7 +19,8 @@ interface SearchResultListProps {
   selection: Selection;
   header: ReactElement | null;
   onOpenContainer: (containerId: string) => void;
-  onEndReached: () => void;
+  hasNextPageFailed: boolean;
+  onLoadMore: () => void;
 }
 
 /** Line 3: the inventory lines that match, or else the property. */
@@ -28,7 +33,8 @@ function selectDetail(
 }
 
 export function SearchResultList(props: SearchResultListProps): ReactNode {
-  const { request, selection, onOpenContainer } = props;
+  const { request, selection, onOpenContainer, onLoadMore } = props;
+  const { t } = useTranslation();
   const terms = parseSearchTerms(request.query);
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [request]);
@@ -39,7 +45,17 @@ export function SearchResultList(props: SearchResultListProps): ReactNode {
       data={props.results}
       keyExtractor={(result) => result.id}
       ListHeaderComponent={props.header}
-      onEndReached={props.onEndReached}
+      ListFooterComponent={
+        props.hasNextPageFailed ? (
+          <Notice
+            tone="error"
+            message={t('search.nextPageFailed')}
+            action={{ label: t('common.retry'), onPress: onLoadMore }}
+          />
+        ) : null
+      }
+      ListFooterComponentStyle={styles.footer}
+      onEndReached={onLoadMore}
       onEndReachedThreshold={1}
       renderItem={({ item }) => (
         <ContainerRow
@@ -54,3 +70,7 @@ export function SearchResultList(props: SearchResultListProps): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.sm },
+});

@@ -40,7 +40,7 @@ export function ChooseRecordSheet({
   });
 
   return (
-    <Sheet title={t('stocktake.chooseRecord', { labelNo })} onClose={onClose}>
+    <Sheet title={t('stocktake.chooseRecord')} onClose={onClose}>
       {!candidates && <QueryFallback query={query} />}
       {candidates?.length === 0 && <Notice message={t('stocktake.noCandidates')} />}
       {candidates?.map((candidate) => (

@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { formatLocation } from '@/domain/containers/location';
-import type { ItemCounts, LocationScope, StocktakeItem } from '@/domain/stocktake/stocktake';
+import type { LocationScope } from '@/domain/locations/locationScope';
+import type { ItemCounts, StocktakeItem } from '@/domain/stocktake/stocktake';
 
 export function formatScope({ site, shelf }: LocationScope, t: TFunction): string {
   if (shelf === null) return site;

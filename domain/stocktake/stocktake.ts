@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import type { ContainerLocation } from '@/domain/containers/container';
 import {
   idSchema,
   labelNoSchema,
@@ -76,16 +75,6 @@ export const stocktakeWithItemsSchema = stocktakeSchema.extend({
 });
 
 export type StocktakeWithItems = z.infer<typeof stocktakeWithItemsSchema>;
-
-/** A whole site, or one of its shelves. */
-export type LocationScope = Pick<Stocktake, 'site' | 'shelf'>;
-
-export function isInScope(
-  location: Pick<ContainerLocation, 'site' | 'shelf'>,
-  scope: LocationScope,
-): boolean {
-  return location.site === scope.site && (scope.shelf === null || location.shelf === scope.shelf);
-}
 
 /** Unique within a stocktake. */
 export function getItemKey(item: StocktakeItem): string {

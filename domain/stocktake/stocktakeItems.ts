@@ -1,6 +1,7 @@
 import type { Container } from '@/domain/containers/container';
+import { isInScope, type LocationScope } from '@/domain/locations/locationScope';
 
-import { isInScope, type LocationScope, type Stocktake, type StocktakeItem } from './stocktake';
+import type { Stocktake, StocktakeItem } from './stocktake';
 
 type RecordFields = Pick<
   Container,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
-import type { LocationScope } from '@/domain/stocktake/stocktake';
+import type { LocationScope } from '@/domain/locations/locationScope';
 import { countFieldValues, countShelves } from '@/services/containers/fieldValueQueries';
 import { clearCapturePrefill } from '@/services/locations/clearCapturePrefill';
 import { renameLocation } from '@/services/locations/locationCommands';

@@ -8,6 +8,7 @@ import { findShelfAtScan } from '@/services/stocktake/stocktakeQueries';
 
 import { useRestoreContainer } from '../deleted/useRestoreContainer';
 import { useAction } from '../useAction';
+import { useMoveHere } from './useMoveHere';
 
 export interface CaptureRequest {
   labelNo: string;
@@ -28,15 +29,24 @@ export function useItemAnswers(
 ): ItemAnswers {
   const { register } = useRuntime();
   const { restoreContainer, restoreSheet } = useRestoreContainer();
+  const moveHere = useMoveHere();
   const [sheet, setSheet] = useState<{ item: StocktakeItem; shelf: string } | null>(null);
   const sheetProps = { stocktake, onClose: () => setSheet(null) };
 
   const answer = useAction(async (item: StocktakeItem) => {
     const { status, labelNo } = item;
     const shelf = await findShelfAtScan(register.database, stocktake, item);
-    if (status === 'unregistered') onCapture({ labelNo, site: stocktake.site, shelf });
-    else if (status === 'deleted') await restoreContainer({ id: getItemKey(item), labelNo });
-    else setSheet({ item, shelf });
+    const { site } = stocktake;
+    if (status === 'unregistered') {
+      onCapture({ labelNo, site, shelf });
+    } else if (status === 'deleted') {
+      await restoreContainer({ id: getItemKey(item), labelNo });
+    } else if (status === 'misplaced' && stocktake.shelf !== null) {
+      // The stored position describes the previous shelf.
+      await moveHere(item, { site, shelf, position: '' });
+    } else {
+      setSheet({ item, shelf });
+    }
   });
 
   return {

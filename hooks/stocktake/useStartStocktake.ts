@@ -1,5 +1,5 @@
 import { useRuntime } from '@/contexts/RuntimeContext';
-import type { LocationScope } from '@/domain/stocktake/stocktake';
+import type { LocationScope } from '@/domain/locations/locationScope';
 import { startStocktake } from '@/services/stocktake/stocktakeCommands';
 
 import { type Action, useAction } from '../useAction';

@@ -11,21 +11,27 @@ import { type Action, useAction } from '../useAction';
 export function useFinishStocktake({ id, counts }: StocktakeSummary): Action<[]> {
   const { t } = useTranslation();
   const { register } = useRuntime();
+  const unresolvedCount = countUnresolvedItems(counts);
 
-  return useAction(async () => {
-    const unresolvedCount = countUnresolvedItems(counts);
+  function confirmFinish(): Promise<boolean> {
     const sentences = [
       counts.missing > 0 && t('stocktake.finish.missing', { count: counts.missing }),
       unresolvedCount > 0 && t('stocktake.finish.unresolved', { count: unresolvedCount }),
       t('stocktake.finish.final'),
     ];
-    const isConfirmed = await requestConfirmation({
+    return requestConfirmation({
       title: t('stocktake.finish.title'),
       message: sentences.filter(Boolean).join('\n'),
       confirmLabel: t('stocktake.finish.action'),
       cancelLabel: t('stocktake.finish.cancel'),
     });
-    if (isConfirmed) await register.write((transaction) => finishStocktake(transaction, id));
+  }
+
+  return useAction(async () => {
+    const isComplete = counts.missing === 0 && unresolvedCount === 0;
+    if (isComplete || (await confirmFinish())) {
+      await register.write((transaction) => finishStocktake(transaction, id));
+    }
   });
 }
 

@@ -22,7 +22,7 @@ export interface StocktakeScanner extends LabelScanner {
 }
 
 /** It has no busy guard: `Register.write` queues the scans, so all are stored, in order. */
-export function useStocktakeScanner(stocktakeId: string, onScan: () => void): StocktakeScanner {
+export function useStocktakeScanner(stocktakeId: string, onNewScan: () => void): StocktakeScanner {
   const { t } = useTranslation();
   const { register } = useRuntime();
   const scanner = useLabelScanner((labelNo) => void submitLabelNo(labelNo));
@@ -32,6 +32,7 @@ export function useStocktakeScanner(stocktakeId: string, onScan: () => void): St
       const outcome = await register.write((transaction) =>
         recordScan(transaction, stocktakeId, labelNo),
       );
+      if (outcome !== 'duplicate_scan') onNewScan();
       const message = t(`stocktake.outcomes.${outcome}`, { labelNo });
       return { tone: TONE_BY_OUTCOME[outcome], message };
     } catch {
@@ -43,7 +44,6 @@ export function useStocktakeScanner(stocktakeId: string, onScan: () => void): St
   }
 
   async function submitLabelNo(labelNo: string): Promise<ScanFeedback> {
-    onScan();
     const feedback = await storeScan(labelNo);
     scanner.showFeedback(feedback);
     return feedback;

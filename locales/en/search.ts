@@ -8,6 +8,7 @@ export const search = {
   importLedger: 'Import an Excel ledger',
   noMatch: 'No match',
   noMatchMessage: 'Try fewer or shorter words.',
+  nextPageFailed: 'Could not load more results.',
   clearFilters: 'Clear filters',
   startOver: 'Start a new search',
   recent: 'Recent',
@@ -17,8 +18,6 @@ export const search = {
   moreValues: { site: 'More sites', docType: 'More types' },
   select: 'Select',
   selectHint: 'Select containers to move',
-  moveSelected_one: 'Move {{count, number}} container',
-  moveSelected_other: 'Move {{count, number}} containers',
   unregistered: '{{labelNo}} is not registered',
   register: 'Register {{labelNo}}',
 };

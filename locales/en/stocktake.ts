@@ -1,8 +1,7 @@
 export const stocktake = {
   title: 'Stocktake',
   start: 'Start a stocktake',
-  emptyTitle: 'No stocktakes yet',
-  emptyMessage: 'Walk along a shelf and scan its labels to see what is missing.',
+  introduction: 'Walk along a shelf and scan its labels to see what is missing.',
   chooseScope: 'Where will you check?',
   wholeSite: 'Whole site',
   inProgress: 'In progress',
@@ -57,8 +56,9 @@ export const stocktake = {
     title: 'Move {{labelNo}} here',
     from: 'The register says',
     to: 'Found in',
+    moved: 'Moved {{labelNo}} to {{location}}',
   },
-  chooseRecord: 'Which container is {{labelNo}}?',
+  chooseRecord: 'Which one did you scan?',
   noCandidates: 'No record has this number any more. Remove the scan.',
   finish: {
     action: 'Finish',

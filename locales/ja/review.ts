@@ -4,7 +4,6 @@ import type { JapaneseMessages } from '../messageTypes';
 export const review: JapaneseMessages<typeof english> = {
   empty: '確認が必要な箱はありません',
   emptyMessage: '保留にした箱や、棚卸で見つからなかった箱がここに表示されます。',
-  startStocktake: '棚卸を始める',
   all: 'すべて',
   groups: { duplicate: '管理番号の重複', missing: '棚卸で所在不明' },
   duplicateHint: 'どちらかの番号を変更してください。同じ箱の場合は、一方を開いて削除します。',

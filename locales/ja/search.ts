@@ -12,6 +12,7 @@ export const search: JapaneseMessages<typeof english> = {
   importLedger: 'Excelの台帳を取り込む',
   noMatch: '該当なし',
   noMatchMessage: '検索語を減らすか、短くしてお試しください。',
+  nextPageFailed: '続きを読み込めませんでした。',
   clearFilters: '絞り込みを解除',
   startOver: '検索し直す',
   recent: '最近の更新',
@@ -21,7 +22,6 @@ export const search: JapaneseMessages<typeof english> = {
   moreValues: { site: 'ほかの保管場所', docType: 'ほかの種別' },
   select: '選択',
   selectHint: '移動する箱を選択',
-  moveSelected_other: '{{count, number}}件を移動',
   unregistered: '{{labelNo}} は未登録です',
   register: '{{labelNo}} を登録する',
 };

@@ -4,8 +4,7 @@ import type { JapaneseMessages } from '../messageTypes';
 export const stocktake: JapaneseMessages<typeof english> = {
   title: '棚卸',
   start: '棚卸を始める',
-  emptyTitle: '棚卸の記録はまだありません',
-  emptyMessage: '棚のラベルを順に読み取るだけで、見つからない箱がわかります。',
+  introduction: '棚のラベルを順に読み取るだけで、見つからない箱がわかります。',
   chooseScope: '棚卸する場所',
   wholeSite: '保管場所全体',
   inProgress: '実施中',
@@ -60,8 +59,9 @@ export const stocktake: JapaneseMessages<typeof english> = {
     title: '{{labelNo}} をここに移動',
     from: '台帳の保管先',
     to: '見つかった場所',
+    moved: '{{labelNo}} を {{location}} に移動しました',
   },
-  chooseRecord: '{{labelNo}} はどの箱ですか？',
+  chooseRecord: '読み取った箱を選択',
   noCandidates: 'この番号の箱は台帳にありません。読み取りを取り消してください。',
   finish: {
     action: '終了',

@@ -1,4 +1,4 @@
-import { isInScope, type LocationScope } from '@/domain/stocktake/stocktake';
+import { isInScope, type LocationScope } from '@/domain/locations/locationScope';
 
 import type { KeyValueStorage } from '../appServices';
 import { readLastCapture, storeLastCapture } from '../capture/lastCapture';

@@ -1,6 +1,6 @@
 import type { ContainerLocation } from '@/domain/containers/container';
 import { changeContainer, type ContainerRevision } from '@/domain/containers/containerChanges';
-import type { LocationScope } from '@/domain/stocktake/stocktake';
+import type { LocationScope } from '@/domain/locations/locationScope';
 
 import { transformContainers } from '../containers/containerCommands';
 import type { RegisterTransaction } from '../register/registerTypes';

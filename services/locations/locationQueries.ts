@@ -1,6 +1,6 @@
 import type { Container, ContainerSummary } from '@/domain/containers/container';
 import { sortNaturally } from '@/domain/containers/location';
-import type { LocationScope } from '@/domain/stocktake/stocktake';
+import type { LocationScope } from '@/domain/locations/locationScope';
 
 import { SUMMARY_COLUMNS } from '../containers/containerQueries';
 import type { SqlExecutor } from '../database/sqlTypes';

@@ -86,3 +86,35 @@ it('drops the entries of a deleted stocktake', async () => {
 
   expect(await listMissingTitles(register)).toEqual([]);
 });
+
+describe('a scan on another shelf', () => {
+  const SECOND_SHELF = { site: 'Warehouse A', shelf: 'Shelf 2' };
+
+  it('drops a missing container', async () => {
+    const { register, invoices } = await setUpFinishedStocktake();
+    const otherStocktake = await startTestStocktake(register, SECOND_SHELF);
+
+    await otherStocktake.scanLabel(invoices.labelNo);
+
+    expect(await listMissingTitles(register)).toEqual([]);
+  });
+
+  it('lists the container again when it is taken back', async () => {
+    const { register, invoices } = await setUpFinishedStocktake();
+    const otherStocktake = await startTestStocktake(register, SECOND_SHELF);
+    await otherStocktake.scanLabel(invoices.labelNo);
+
+    await register.write((transaction) => uncheckItem(transaction, otherStocktake.id, invoices.id));
+
+    expect(await listMissingTitles(register)).toEqual(['Invoices']);
+  });
+
+  it('does not count for a stocktake that starts later', async () => {
+    const { register, stocktake, minutes } = await setUpStocktake();
+    await stocktake.scanLabel(minutes.labelNo);
+
+    await (await startTestStocktake(register, SECOND_SHELF)).finish();
+
+    expect(await listMissingTitles(register)).toEqual(['Minutes']);
+  });
+});

@@ -15,17 +15,24 @@ const IS_SEEN_SINCE = `EXISTS (
   WHERE containers.id = stocktake_items.containerId AND stocktakes.id = stocktake_items.stocktakeId
     AND containers.lastSeenAt > max(stocktakes.startedAt, coalesce(stocktake_items.lastSeenAt, '')))`;
 
+// A scan on another shelf sets no `lastSeenAt`, because the recorded location is then wrong.
+const IS_SCANNED_ELSEWHERE_SINCE = `EXISTS (
+  SELECT 1 FROM stocktake_items AS scans
+  WHERE scans.containerId = items.containerId AND scans.outcome <> 'matched'
+    AND scans.checkedAt > stocktakes.startedAt)`;
+
 // CROSS JOIN fixes the join order, so that the cost follows the missing items and not the register.
 const STILL_MISSING_ITEMS = `
   stocktake_items AS items INDEXED BY stocktake_items_still_missing
-  CROSS JOIN containers ON containers.id = items.containerId AND +containers.deleted = 0`;
+  CROSS JOIN containers ON containers.id = items.containerId AND +containers.deleted = 0
+  CROSS JOIN stocktakes ON stocktakes.id = items.stocktakeId
+  WHERE items.isStillMissing = 1 AND NOT ${IS_SCANNED_ELSEWHERE_SINCE}`;
 
 /** Live containers that a finished stocktake left missing, and that no device has seen since. */
 export function listMissingContainers(executor: SqlExecutor): Promise<MissingContainer[]> {
   return executor.query<MissingContainer>(
     `SELECT ${SUMMARY_COLUMNS}, min(stocktakes.finishedAt) AS missingSince
-     FROM ${STILL_MISSING_ITEMS} CROSS JOIN stocktakes ON stocktakes.id = items.stocktakeId
-     WHERE items.isStillMissing = 1
+     FROM ${STILL_MISSING_ITEMS}
      GROUP BY items.containerId ORDER BY containers.labelNo`,
   );
 }
@@ -33,8 +40,7 @@ export function listMissingContainers(executor: SqlExecutor): Promise<MissingCon
 export function countMissingContainers(executor: SqlExecutor): Promise<number> {
   return queryCount(
     executor,
-    `SELECT count(DISTINCT items.containerId) AS count FROM ${STILL_MISSING_ITEMS}
-     WHERE items.isStillMissing = 1`,
+    `SELECT count(DISTINCT items.containerId) AS count FROM ${STILL_MISSING_ITEMS}`,
   );
 }
 

@@ -1,5 +1,5 @@
 import { markContainerSeen } from '@/domain/containers/containerChanges';
-import type { LocationScope } from '@/domain/stocktake/stocktake';
+import type { LocationScope } from '@/domain/locations/locationScope';
 import { createExpectedItems } from '@/domain/stocktake/stocktakeItems';
 
 import { transformContainers } from '../containers/containerCommands';

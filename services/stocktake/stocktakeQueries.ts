@@ -1,9 +1,9 @@
 import { groupItemsBy } from '@/domain/collections';
+import type { LocationScope } from '@/domain/locations/locationScope';
 import {
   ITEM_STATUSES,
   type ItemCounts,
   type ItemStatus,
-  type LocationScope,
   type Stocktake,
   type StocktakeItem,
 } from '@/domain/stocktake/stocktake';

@@ -16,7 +16,6 @@ it('runs a stocktake across a restart and shares its report', async () => {
     await controls.scanCode(labelNo);
   }
   await clickButton('Move here, D-000050');
-  await clickButton('Move here');
   await page.getByText('3 of 13 found').waitFor();
 
   await controls.restartApp();

@@ -1,5 +1,5 @@
 import { createContainer, type NewContainer } from '@/domain/containers/containerChanges';
-import type { LocationScope } from '@/domain/stocktake/stocktake';
+import type { LocationScope } from '@/domain/locations/locationScope';
 import type { Register } from '@/services/register/registerTypes';
 import { recordScan } from '@/services/stocktake/scanCommands';
 import { finishStocktake, startStocktake } from '@/services/stocktake/stocktakeCommands';

@@ -36,6 +36,8 @@ export const CREATE_STOCKTAKE_TABLES = `
     WHERE scanIndex IS NOT NULL;
   CREATE INDEX stocktake_items_still_missing ON stocktake_items (containerId)
     WHERE isStillMissing = 1;
+  CREATE INDEX stocktake_items_unmatched ON stocktake_items (containerId, checkedAt)
+    WHERE outcome <> 'matched';
 
   -- Maintained by the triggers below, so that showing progress does not count a site's items.
   CREATE TABLE stocktake_counts (

@@ -7,9 +7,12 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
     await openTab(t('common.tabs.settings'));
     await getButton(t('settings.recentlyDeleted')).click();
   };
-  const chooseRecordAction = async (labelNo: string, actionName: string) => {
+  const openRecord = async (labelNo: string) => {
     await page.getByLabel(t('search.fieldLabel'), { exact: true }).first().fill(labelNo);
     await getButton(labelNo).click();
+  };
+  const chooseRecordAction = async (labelNo: string, actionName: string) => {
+    await openRecord(labelNo);
     await getButton(t('record.moreActions')).click();
     await getButton(actionName).click();
   };
@@ -18,6 +21,14 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await openRecentlyDeleted();
   await page.getByText(t('storeroom.deleted.emptyTitle')).waitFor();
   await capture('empty');
+
+  await controls.simulate({ cameraPermission: 'granted' });
+  await controls.restartApp();
+  await openRecord('D-000020');
+  await getButton(t('record.addPhotos')).click();
+  await getButton(t('capture.photos.shutter')).click();
+  await getButton(t('common.done')).click();
+  await getButton(t('capture.photos.photo', { number: 1 })).waitFor();
 
   for (const labelNo of ['D-000018', 'D-000019', 'D-000020']) {
     await controls.restartApp();

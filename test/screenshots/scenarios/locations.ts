@@ -3,6 +3,11 @@ import type { Scenario } from '../scenario';
 export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   const getButton = (name: string) => page.getByRole('button', { name }).last();
 
+  await page.getByRole('tab', { name: t('common.tabs.review') }).click();
+  await getButton(t('stocktake.start')).click();
+  await page.getByText(t('storeroom.locations.emptyTitle')).waitFor();
+  await capture('no-locations');
+
   await controls.simulate({ cameraPermission: 'granted' });
   await controls.loadSampleRecords(600);
   await page.getByRole('button', { name: t('search.locations'), exact: true }).click();

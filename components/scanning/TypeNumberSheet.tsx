@@ -10,7 +10,7 @@ import { FormTextField } from '../ui/FormTextField';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 
-interface TypeNumberSheetProps {
+export interface TypeNumberSheetProps {
   /** Never rejects. */
   onSubmit: (labelNo: string) => Promise<ScanFeedback>;
   onClose: () => void;

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LocationScope } from '@/domain/stocktake/stocktake';
+import type { LocationScope } from '@/domain/locations/locationScope';
 import { useShelves } from '@/hooks/useFieldValues';
 import type { ValueCount } from '@/services/containers/fieldValueQueries';
 
@@ -9,23 +9,21 @@ import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { MenuGroup } from '../ui/MenuGroup';
 import { MenuRow } from '../ui/MenuRow';
-import { Sheet } from '../ui/Sheet';
 
-interface ScopeSheetProps {
+interface ScopePickerProps {
   sites: readonly ValueCount[];
   onSelect: (scope: LocationScope) => void;
-  onClose: () => void;
 }
 
 /** Chooses a site, then the whole of it or one of its shelves. */
-export function ScopeSheet({ sites, onSelect, onClose }: ScopeSheetProps): ReactNode {
+export function ScopePicker({ sites, onSelect }: ScopePickerProps): ReactNode {
   const { t } = useTranslation();
   const [site, setSite] = useState(sites[0]?.value ?? '');
   const shelves = useShelves(site).data ?? [];
   const siteContainerCount = sites.find(({ value }) => value === site)?.containerCount ?? 0;
 
   return (
-    <Sheet title={t('stocktake.chooseScope')} onClose={onClose}>
+    <>
       <ChipRow isWrapping>
         {sites.map(({ value }) => (
           <Chip
@@ -53,6 +51,6 @@ export function ScopeSheet({ sites, onSelect, onClose }: ScopeSheetProps): React
           />
         ))}
       </MenuGroup>
-    </Sheet>
+    </>
   );
 }

@@ -20,25 +20,31 @@ interface BatchPreviewProps {
 export function BatchPreview({ batch, layout }: BatchPreviewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const labelCount = batch.labelNos.length;
+  const [firstLabelNo] = batch.labelNos;
 
   return (
     <View style={styles.panel}>
       <SheetDrawing batch={batch} layout={layout} style={styles.sheet} />
-      <View style={styles.summary}>
-        <LabelDrawing labelNo={batch.labelNos[0]} />
-        {labelCount > 0 && (
+      {firstLabelNo === undefined ? (
+        <AppText variant="secondary" tone="muted" style={styles.emptyHint}>
+          {t('labels.previewHint')}
+        </AppText>
+      ) : (
+        <View style={styles.summary}>
+          <LabelDrawing labelNo={firstLabelNo} />
           <View accessible>
-            <AppText variant="section">{t('labels.labelCount', { count: labelCount })}</AppText>
+            <AppText variant="section">
+              {t('labels.labelCount', { count: batch.labelNos.length })}
+            </AppText>
             <AppText variant="secondary" tone="muted">
               {t('labels.sheetCount', { count: countSheets(batch) })}
             </AppText>
           </View>
-        )}
-        <AppText variant="caption" style={styles.note}>
-          {t('labels.scaleNote')}
-        </AppText>
-      </View>
+          <AppText variant="caption" style={styles.note}>
+            {t('labels.scaleNote')}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
@@ -53,5 +59,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   sheet: { width: '44%', maxWidth: 200, alignSelf: 'flex-start' },
   summary: { flex: 1, maxWidth: 240, gap: SPACING.sm },
+  emptyHint: { flex: 1, alignSelf: 'center' },
   note: { marginTop: 'auto' },
 }));

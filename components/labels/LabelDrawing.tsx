@@ -7,16 +7,14 @@ import { createQrCodePath } from '@/domain/labels/createQrCodePath';
 import { LABEL_CONTENT, LABEL_SIZE } from '@/domain/labels/labelGeometry';
 
 const OUTLINE_WIDTH = 0.4;
-/** Condenses the number to the width that it has in the PDF. */
-const NUMBER_SCALE_X = 0.76;
 /** Glyphs are laid out larger and scaled down, because small font sizes are rounded. */
 const GLYPH_MAGNIFICATION = 10;
 
-/** One label, enlarged. It is blank while `labelNo` is undefined. */
+/** One label, enlarged. */
 export const LabelDrawing = memo(function LabelDrawing({
   labelNo,
 }: {
-  labelNo: string | undefined;
+  labelNo: string;
 }): ReactNode {
   const { width, height, cornerRadius } = LABEL_SIZE;
   const { qrCode, number } = LABEL_CONTENT;
@@ -34,24 +32,21 @@ export const LabelDrawing = memo(function LabelDrawing({
           stroke={FILL_COLORS.primary}
           strokeWidth={OUTLINE_WIDTH}
         />
-        {labelNo && (
-          <>
-            <Path
-              transform={`translate(${qrCode.x} ${qrCode.y}) scale(${qrCode.moduleSize})`}
-              d={createQrCodePath(labelNo)}
-              fill={PAPER_COLORS.ink}
-            />
-            <Text
-              transform={`translate(${number.x} ${number.baselineY}) scale(${NUMBER_SCALE_X} 1) scale(${1 / GLYPH_MAGNIFICATION})`}
-              fontFamily="Helvetica"
-              fontWeight="bold"
-              fontSize={number.fontSize * GLYPH_MAGNIFICATION}
-              fill={PAPER_COLORS.ink}
-            >
-              {labelNo}
-            </Text>
-          </>
-        )}
+        <Path
+          transform={`translate(${qrCode.x} ${qrCode.y}) scale(${qrCode.moduleSize})`}
+          d={createQrCodePath(labelNo)}
+          fill={PAPER_COLORS.ink}
+        />
+        <Text
+          transform={`translate(${number.centerX} ${number.baselineY}) scale(${1 / GLYPH_MAGNIFICATION})`}
+          textAnchor="middle"
+          fontFamily="Helvetica"
+          fontWeight="bold"
+          fontSize={number.fontSize * GLYPH_MAGNIFICATION}
+          fill={PAPER_COLORS.ink}
+        >
+          {labelNo}
+        </Text>
       </Svg>
     </View>
   );

@@ -19,7 +19,7 @@ interface SheetDrawingProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const NUMBER_BAR_HEIGHT = 4;
+const NUMBER_BAR_SIZE = { width: 26, height: 3 };
 
 /** The first sheet of `batch`. At this size a code and a number are drawn as plain shapes. */
 export function SheetDrawing({ batch, layout, style }: SheetDrawingProps): ReactNode {
@@ -56,10 +56,9 @@ export function SheetDrawing({ batch, layout, style }: SheetDrawingProps): React
               >
                 <Rect x={x + qrCode.x} y={y + qrCode.y} width={qrCode.size} height={qrCode.size} />
                 <Rect
-                  x={x + number.x}
-                  y={y + number.baselineY - NUMBER_BAR_HEIGHT}
-                  width={number.width}
-                  height={NUMBER_BAR_HEIGHT}
+                  {...NUMBER_BAR_SIZE}
+                  x={x + number.centerX - NUMBER_BAR_SIZE.width / 2}
+                  y={y + number.baselineY - NUMBER_BAR_SIZE.height}
                   rx={1}
                 />
               </G>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +7,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles, useColors } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface StepButton {
   icon: IconName;
@@ -37,6 +38,13 @@ export function Stepper(props: StepperProps): ReactNode {
     decreaseButton = { icon: 'remove', label: t('labels.stepper.decrease', { label }) },
     increaseButton = { icon: 'add', label: t('labels.stepper.increase', { label }) },
   } = props;
+  const [hasChanged, setHasChanged] = useState(false);
+  useAnnouncement(hasChanged ? valueText : null);
+
+  function changeValue(difference: number): void {
+    setHasChanged(true);
+    onChange(value + difference);
+  }
 
   return (
     <View style={styles.field}>
@@ -48,16 +56,16 @@ export function Stepper(props: StepperProps): ReactNode {
           {...decreaseButton}
           color={color}
           isDisabled={value <= min}
-          onPress={() => onChange(value - step)}
+          onPress={() => changeValue(-step)}
         />
-        <AppText variant="rowTitle" aria-live="polite" style={styles.value}>
+        <AppText variant="rowTitle" style={styles.value}>
           {valueText}
         </AppText>
         <IconButton
           {...increaseButton}
           color={color}
           isDisabled={value >= max}
-          onPress={() => onChange(value + step)}
+          onPress={() => changeValue(step)}
         />
       </View>
     </View>

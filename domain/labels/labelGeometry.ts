@@ -41,25 +41,22 @@ export const DEFAULT_SHEET_LAYOUT: SheetLayout = {
 };
 
 const SAFE_MARGIN = 1.5;
-/** Six dots of a 300 dpi printer. */
-const QR_MODULE_SIZE = 0.508;
+const QR_MODULE_SIZE = 0.45;
 const QR_SIZE = 21 * QR_MODULE_SIZE;
 const QUIET_ZONE_SIZE = 4 * QR_MODULE_SIZE;
-const NUMBER_X = SAFE_MARGIN + QR_SIZE + 2 * QUIET_ZONE_SIZE;
 
-/** What one label carries, measured from its top left corner. */
+/** What one label carries, measured from its top left corner: the number above its QR code. */
 export const LABEL_CONTENT = {
+  /**
+   * 18 pt. The number stays within the safe margin, unscaled, in any font in which it is up to
+   * 5.5 em wide and 0.78 em high. In Helvetica Bold it is 4.4 by 0.72.
+   */
+  number: { centerX: LABEL_SIZE.width / 2, baselineY: 6.45, fontSize: 6.35 },
   qrCode: {
-    x: SAFE_MARGIN + QUIET_ZONE_SIZE,
-    y: (LABEL_SIZE.height - QR_SIZE) / 2,
+    x: (LABEL_SIZE.width - QR_SIZE) / 2,
+    y: LABEL_SIZE.height - SAFE_MARGIN - QUIET_ZONE_SIZE - QR_SIZE,
     size: QR_SIZE,
     moduleSize: QR_MODULE_SIZE,
-  },
-  number: {
-    x: NUMBER_X,
-    baselineY: 12.75,
-    width: LABEL_SIZE.width - SAFE_MARGIN - NUMBER_X,
-    fontSize: 6,
   },
 } as const;
 

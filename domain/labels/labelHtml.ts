@@ -20,7 +20,7 @@ const VIEW_BOX = `0 0 ${PAGE_SIZE.width} ${PAGE_SIZE.height - 1}`;
 const STYLE_SHEET = `
   @page { size: A4; margin: 0; }
   html, body { margin: 0; }
-  svg { display: block; width: 100%; font-family: Helvetica, Arial, sans-serif; }
+  svg { display: block; width: 100%; font-family: Helvetica, Arial, sans-serif; text-anchor: middle; }
   svg + svg { page-break-before: always; }`;
 
 function formatTranslation({ x, y }: Point): string {
@@ -31,13 +31,11 @@ function renderSheet(elements: readonly string[]): string {
   return `<svg viewBox="${VIEW_BOX}">${elements.join('\n')}</svg>`;
 }
 
-/** `textLength` condenses any font to one width, so the number never enters the quiet zone. */
 function renderLabel(labelNo: string, origin: Point): string {
   const { qrCode, number } = LABEL_CONTENT;
   return `<g transform="${formatTranslation(origin)}">
 <path transform="${formatTranslation(qrCode)} scale(${qrCode.moduleSize})" d="${createQrCodePath(labelNo)}"/>
-<text x="${number.x.toFixed(3)}" y="${number.baselineY}" font-size="${number.fontSize}" font-weight="bold"
- textLength="${number.width.toFixed(3)}" lengthAdjust="spacingAndGlyphs">${escapeHtml(labelNo)}</text></g>`;
+<text x="${number.centerX}" y="${number.baselineY}" font-size="${number.fontSize}" font-weight="bold">${escapeHtml(labelNo)}</text></g>`;
 }
 
 export function renderLabelSheet(content: SheetContent, layout: SheetLayout): string {
@@ -60,7 +58,7 @@ function renderAlignmentLegend(instructions: readonly string[]): string {
     (text, lineIndex) => `<text y="${6 + lineIndex * 5}">${escapeHtml(text)}</text>`,
   );
   const center = { x: PAGE_SIZE.width / 2, y: PAGE_SIZE.height / 2 - 6 };
-  return `<g transform="${formatTranslation(center)}" font-size="3.4" text-anchor="middle">
+  return `<g transform="${formatTranslation(center)}" font-size="3.4">
 <rect x="-70" y="-8" width="140" height="${12 + instructions.length * 5}" fill="white" stroke="black" stroke-width="0.2"/>
 <path d="M${-halfLength} 0H${halfLength}${ticks.join('')}" stroke="black" stroke-width="0.2"/>
 ${lines.join('')}</g>`;

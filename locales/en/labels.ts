@@ -10,6 +10,7 @@ export const labels = {
   sheets: 'Sheets',
   scaleNote: 'Print at 100% (actual size), not “fit to page”.',
   pastLastNumber: 'This passes the last number, {{maxLabelNo}}.',
+  previewHint: 'Check the start number to see the labels.',
   batchNote:
     'One PDF holds {{maxSheetCount}} sheets. The other {{count, number}} follow in the next.',
   preparing: 'Making the PDF',

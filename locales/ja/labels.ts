@@ -11,6 +11,7 @@ export const labels: JapaneseMessages<typeof english> = {
   sheets: '枚数',
   scaleNote: '「実際のサイズ（100%）」で印刷してください。',
   pastLastNumber: '最後の番号（{{maxLabelNo}}）を超えます。',
+  previewHint: '開始番号を\n確認してください。',
   batchNote: 'PDFは1回{{maxSheetCount}}枚までです。残りの{{count, number}}片は続けて印刷できます。',
   preparing: 'PDFを作成しています',
   start: {
@@ -39,7 +40,7 @@ export const labels: JapaneseMessages<typeof english> = {
     moveUp: '上へ動かす',
     moveDown: '下へ動かす',
     printTestSheet: 'テスト印刷',
-    testSheetHint: '普通紙に印刷し、ラベル用紙に重ねて確認します。管理番号は進みません。',
+    testSheetHint: '普通紙に印刷し、ラベル用紙に重ねて確認します。\n管理番号は進みません。',
   },
   testSheet: {
     ruler: 'この線の長さは{{length}} mmです。違う場合は100%で印刷し直してください。',

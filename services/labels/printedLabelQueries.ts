@@ -4,16 +4,13 @@ import type { LabelRange } from '@/domain/labels/labelRange';
 import { queryCount } from '../database/bulkStatements';
 import type { SqlExecutor } from '../database/sqlTypes';
 
-/** The index starts with `deleted`, so the conditions list both of its values. */
-const ANY_CONTAINER = 'FROM containers WHERE deleted IN (0, 1)';
-
 /** Of the ranges that have an unused number, the one that starts lowest contains the lowest. */
 const FIRST_UNFINISHED_RANGE_SQL = `
   SELECT firstLabelNo, lastLabelNo
   FROM (SELECT DISTINCT firstLabelNo, lastLabelNo FROM printed_label_ranges)
   WHERE substr(lastLabelNo, 3) - substr(firstLabelNo, 3) + 1 > (
-    SELECT count(DISTINCT labelNo) ${ANY_CONTAINER}
-      AND labelNo BETWEEN firstLabelNo AND lastLabelNo)
+    SELECT count(DISTINCT labelNo) FROM containers
+    WHERE labelNo BETWEEN firstLabelNo AND lastLabelNo)
   ORDER BY firstLabelNo LIMIT 1`;
 
 /** The numbers within `range` that a live or deleted record has. */
@@ -22,7 +19,7 @@ export async function findSavedLabelNos(
   { firstLabelNo, lastLabelNo }: LabelRange,
 ): Promise<Set<string>> {
   const rows = await executor.query<{ labelNo: string }>(
-    `SELECT labelNo ${ANY_CONTAINER} AND labelNo BETWEEN ? AND ?`,
+    'SELECT labelNo FROM containers WHERE labelNo BETWEEN ? AND ?',
     [firstLabelNo, lastLabelNo],
   );
   return new Set(rows.map((row) => row.labelNo));
@@ -59,7 +56,7 @@ export async function isPrintedAndUnused(executor: SqlExecutor, labelNo: string)
     executor,
     `SELECT count(*) AS count FROM printed_label_ranges
      WHERE ? BETWEEN firstLabelNo AND lastLabelNo
-       AND NOT EXISTS (SELECT 1 ${ANY_CONTAINER} AND labelNo = ?)`,
+       AND NOT EXISTS (SELECT 1 FROM containers WHERE labelNo = ?)`,
     [labelNo, labelNo],
   );
   return rangeCount > 0;

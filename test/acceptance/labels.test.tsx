@@ -105,6 +105,14 @@ it.each([
   expect(screen.getByRole('button', { name: 'Print labels' })).toBeDisabled();
 });
 
+it('shows a hint instead of a label while the start number is invalid', async () => {
+  await openPrintLabels();
+
+  await fillField('Start number', 'abc');
+
+  expect(screen.getByText('Check the start number to see the labels.')).toBeOnTheScreen();
+});
+
 it('asks before printing numbers far past the next one', async () => {
   await openPrintLabels();
 
@@ -165,6 +173,19 @@ describe('no number is used', () => {
     await tap(/^Print D-/);
 
     expect(screen.getByText(/cannot share files/)).toBeOnTheScreen();
+    expect(await readPrintedRanges(app)).toEqual([]);
+  });
+
+  it('when the user cancels during the conversion to PDF', async () => {
+    const app = await openPrintLabels();
+    let finishConversion = (_uri: string) => {};
+    app.services.printer.createPdf = () => new Promise((resolve) => (finishConversion = resolve));
+    await tap(/^Print D-/);
+
+    await tap('Cancel');
+    finishConversion('file:///labels.pdf');
+
+    expect(await screen.findByRole('button', { name: /^Print D-000001/ })).toBeOnTheScreen();
     expect(await readPrintedRanges(app)).toEqual([]);
   });
 

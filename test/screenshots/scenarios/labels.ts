@@ -1,3 +1,4 @@
+import { holdProgress } from '../holdProgress';
 import type { Scenario } from '../scenario';
 
 const LEDGER_ROW_COUNT = 1450;
@@ -75,7 +76,11 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await press(t('importing.result.printLabels', { count: LEDGER_ROW_COUNT }));
   await page.getByText(t('labels.sheetCount', { count: 20 })).waitFor();
   await capture('first-batch');
-  await press(/D-000177/);
+  await holdProgress(
+    page,
+    () => press(/D-000177/),
+    () => capture('progress'),
+  );
   await page.getByText(t('labels.ready.title')).waitFor();
   await capture('first-batch-ready');
 };

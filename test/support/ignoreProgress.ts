@@ -1,0 +1,3 @@
+import type { ReportProgress } from '@/services/reportProgress';
+
+export const ignoreProgress: ReportProgress = async () => {};

@@ -1,27 +1,50 @@
-import { readFileSync } from 'node:fs';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/domain/time/durations';
 import { countLiveContainers } from '@/services/containers/containerQueries';
 import type { Register } from '@/services/register/registerTypes';
-import { createBackupBytes } from '@/test/support/backupFiles';
-import { openTab, tap } from '@/test/support/captureSteps';
+import { createBackupBytes, restoreFile, VERSION_1_BYTES } from '@/test/support/backupFiles';
+import {
+  INVOICE_PAGE,
+  openRecord,
+  openTab,
+  photographPages,
+  tap,
+} from '@/test/support/captureSteps';
 import { createTestServices } from '@/test/support/createTestServices';
 import { FakeSyncServer } from '@/test/support/fakeSyncServer';
 import { type RenderedApp, renderApp } from '@/test/support/renderApp';
 import { storeConnection } from '@/test/support/syncDevice';
 import { addContainer, editContainer } from '@/test/support/testRegister';
 
-const FILE_BYTES = readFileSync('test/fixtures/backup/version-1.jsonl.gz');
 const REMINDER = 'Changes over 14 days old are not backed up.';
+
+async function navigateToBackup() {
+  await openTab('Settings');
+  await tap(/^Backup and restore/);
+}
 
 async function openBackup(seed?: (register: Register) => Promise<unknown>) {
   const app = await renderApp({ seed });
-  await openTab('Settings');
-  await tap(/^Backup and restore/);
+  await navigateToBackup();
   return app;
+}
+
+function renderAppWithServer(server: FakeSyncServer) {
+  const services = createTestServices();
+  return renderApp({
+    services,
+    seed: async (register) => {
+      await addContainer(register);
+      await storeConnection(services, register, server);
+    },
+  });
+}
+
+function readSharedText(app: RenderedApp) {
+  return gunzipSync(app.services.sharedFiles[0]!.bytes).toString();
 }
 
 async function chooseFile(app: RenderedApp, fileBytes: Uint8Array, sizeBytes?: number) {
@@ -44,6 +67,28 @@ describe('backing up', () => {
     ]);
   });
 
+  it('leaves recognised text out of the file', async () => {
+    const app = await renderApp({ seed: addContainer });
+    await openRecord();
+    await photographPages(app, `${INVOICE_PAGE}\n口座番号 7654321`);
+
+    await navigateToBackup();
+    await tap('Back up now');
+
+    expect(readSharedText(app)).toContain('グランメゾン桜坂');
+    expect(readSharedText(app)).not.toContain('口座番号');
+  });
+
+  it('leaves the access key out of the file', async () => {
+    const server = new FakeSyncServer();
+    const app = await renderAppWithServer(server);
+
+    await navigateToBackup();
+    await tap('Back up now');
+
+    expect(readSharedText(app)).not.toContain(server.accessKey);
+  });
+
   it('shows the last backup in Settings once the file is saved', async () => {
     await openBackup(addContainer);
 
@@ -52,6 +97,17 @@ describe('backing up', () => {
     await tap('Back');
 
     expect(await screen.findByText(/^Last backup: 2026-06-01/)).toBeOnTheScreen();
+  });
+
+  it('says which changes the last backup lacks', async () => {
+    await openBackup(async (register) => {
+      await restoreFile(register, VERSION_1_BYTES);
+      await addContainer(register);
+    });
+
+    expect(
+      await screen.findByText('Changes since 2026-06-01 are not backed up.'),
+    ).toBeOnTheScreen();
   });
 
   it('records no backup when the file was not saved', async () => {
@@ -77,7 +133,7 @@ describe('restoring', () => {
   it('previews the counts before it changes anything', async () => {
     const app = await openBackup();
 
-    await chooseFile(app, FILE_BYTES);
+    await chooseFile(app, VERSION_1_BYTES);
 
     expect(screen.getByLabelText('Added 2')).toBeOnTheScreen();
     expect(await countContainers(app)).toBe(0);
@@ -85,7 +141,7 @@ describe('restoring', () => {
 
   it('adds the records after confirmation', async () => {
     const app = await openBackup();
-    await chooseFile(app, FILE_BYTES);
+    await chooseFile(app, VERSION_1_BYTES);
 
     await tap('Restore');
 
@@ -112,14 +168,18 @@ describe('restoring', () => {
 
   it.each([
     ['This is not a Tanafuda backup', Buffer.from('labelNo,title'), undefined],
-    ['This backup is incomplete', FILE_BYTES.subarray(0, 500), undefined],
-    ['This backup is damaged', Buffer.from(FILE_BYTES).fill(0, FILE_BYTES.length - 8), undefined],
+    ['This backup is incomplete', VERSION_1_BYTES.subarray(0, 500), undefined],
+    [
+      'This backup is damaged',
+      Buffer.from(VERSION_1_BYTES).fill(0, VERSION_1_BYTES.length - 8),
+      undefined,
+    ],
     [
       'This backup is from a newer version',
       gzipSync('{"format":"tanafuda-backup","version":2}\n'),
       undefined,
     ],
-    ['This file is too large', FILE_BYTES, 100_000_001],
+    ['This file is too large', VERSION_1_BYTES, 100_000_001],
   ])('refuses a file with "%s"', async (expectedTitle, fileBytes, sizeBytes) => {
     const app = await openBackup();
 
@@ -159,14 +219,7 @@ describe('the reminder on Search', () => {
   });
 
   it('does not appear while a server is set', async () => {
-    const services = createTestServices();
-    const app = await renderApp({
-      services,
-      seed: async (register) => {
-        await addContainer(register);
-        await storeConnection(services, register, new FakeSyncServer());
-      },
-    });
+    const app = await renderAppWithServer(new FakeSyncServer());
 
     await resumeAfterDays(app, 15);
 

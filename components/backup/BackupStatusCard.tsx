@@ -18,26 +18,26 @@ export interface BackupStatusCardProps {
 export function BackupStatusCard({ icon, tone, title, detail }: BackupStatusCardProps): ReactNode {
   const styles = useStyles();
   return (
-    <View accessible aria-live="polite" style={styles.card}>
-      <IconTile icon={icon} tone={tone} size={56} isRound />
-      <AppText variant="section" style={[styles.text, styles.title]}>
-        {title}
-      </AppText>
-      <AppText variant="secondary" tone="muted" style={styles.text}>
-        {detail}
-      </AppText>
+    <View accessible style={styles.card}>
+      <IconTile icon={icon} tone={tone} size={48} isRound />
+      <View style={styles.text}>
+        <AppText variant="section">{title}</AppText>
+        <AppText variant="secondary" tone="muted">
+          {detail}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
+    flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.row,
     padding: SPACING.md,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  text: { textAlign: 'center' },
-  title: { marginTop: SPACING.xs },
+  text: { flex: 1, gap: SPACING.xs },
 }));

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { BackupFileProblem } from '@/domain/backup/backupFileError';
 import { BACKUP_LIMITS, BYTES_PER_MEGABYTE } from '@/domain/backup/backupLimits';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface RefusedFileViewProps {
   problem: BackupFileProblem;
@@ -20,7 +21,9 @@ export function RefusedFileView({
 }: RefusedFileViewProps): ReactNode {
   const { t } = useTranslation();
   const maxMegabytes = BACKUP_LIMITS.fileSize / BYTES_PER_MEGABYTE;
+  const title = t(`backup.problems.${problem}.title`);
   const advice = t(`backup.problems.${problem}.message`, { maxMegabytes });
+  useAnnouncement(title);
 
   return (
     <Screen
@@ -31,7 +34,7 @@ export function RefusedFileView({
       <EmptyState
         icon="alert-circle-outline"
         tone="error"
-        title={t(`backup.problems.${problem}.title`)}
+        title={title}
         message={`${advice}\n${t('backup.problems.unchanged')}`}
       />
     </Screen>

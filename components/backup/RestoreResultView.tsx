@@ -11,6 +11,7 @@ import { SPACING } from '@/constants/layout';
 import type { ContainerSummary } from '@/domain/containers/container';
 import { useRestoreContainer } from '@/hooks/deleted/useRestoreContainer';
 import { useAction } from '@/hooks/useAction';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTimestampFormat } from '@/hooks/useTimestampFormat';
 import type { RestoreResult } from '@/services/backup/restoreBackup';
 
@@ -28,6 +29,7 @@ export function RestoreResultView({ result, onDone }: RestoreResultViewProps): R
   const { restoreContainer, restoreSheet } = useRestoreContainer();
   const [blockedContainers, setBlockedContainers] = useState(result.blockedContainers);
   const renumberedCount = result.blockedContainers.length - blockedContainers.length;
+  useAnnouncement(t('backup.restore.finished'));
 
   const renumber = useAction(async (container: ContainerSummary) => {
     if (await restoreContainer(container)) {

@@ -1,13 +1,13 @@
-import { readFileSync } from 'node:fs';
 import { gunzipSync, gzipSync } from 'node:zlib';
+
+import { VERSION_1_BYTES } from '@/test/support/backupFiles';
 
 import { BackupFileError } from './backupFileError';
 import { createBackupHeader, openBackup } from './backupFormat';
 import { BACKUP_LIMITS } from './backupLimits';
 import { createGzipLineWriter, readGzipLines } from './gzipLines';
 
-const FILE_BYTES = readFileSync('test/fixtures/backup/version-1.jsonl.gz');
-const FILE_TEXT = gunzipSync(FILE_BYTES).toString();
+const FILE_TEXT = gunzipSync(VERSION_1_BYTES).toString();
 const HEADER_LINE = `${JSON.stringify(createBackupHeader('2026-05-25T03:00:00.000Z'))}\n`;
 /** The signature, and the fields after it that the checksum does not cover. */
 const GZIP_HEADER_SIZE = 10;
@@ -53,18 +53,18 @@ it.each([
 
 it('refuses a file that is cut at any byte as truncated', () => {
   const problems = new Set<string | null>();
-  for (let size = 2; size < FILE_BYTES.length; size++) {
-    problems.add(findProblem(FILE_BYTES.subarray(0, size)));
+  for (let size = 2; size < VERSION_1_BYTES.length; size++) {
+    problems.add(findProblem(VERSION_1_BYTES.subarray(0, size)));
   }
 
   expect([...problems]).toEqual(['truncated']);
 });
 
 it('never reads other data from a file with one flipped bit', () => {
-  const expectedPages = readPages(FILE_BYTES);
+  const expectedPages = readPages(VERSION_1_BYTES);
 
-  for (let index = GZIP_HEADER_SIZE; index < FILE_BYTES.length; index++) {
-    const fileBytes = Uint8Array.from(FILE_BYTES);
+  for (let index = GZIP_HEADER_SIZE; index < VERSION_1_BYTES.length; index++) {
+    const fileBytes = Uint8Array.from(VERSION_1_BYTES);
     fileBytes[index]! ^= 1 << (index % 8);
     if (findProblem(fileBytes) === null) expect(readPages(fileBytes)).toEqual(expectedPages);
   }

@@ -1,3 +1,4 @@
+// Not fflate, which the workbooks use: it does not verify the gzip checksum.
 import { Deflate, Inflate, Z_BUF_ERROR } from 'pako';
 
 import { BackupFileError } from './backupFileError';

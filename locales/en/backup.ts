@@ -12,9 +12,9 @@ export const backup = {
     pending: 'Changes since {{date}} are not backed up.',
   },
   included: 'In the file',
-  includedDetail: 'Every record, its contents, printed numbers and stocktakes',
+  includedDetail: 'Records, contents, printed numbers, stocktakes',
   excluded: 'Not in the file',
-  excludedDetail: 'Photos, recognised text and the access key',
+  excludedDetail: 'Photos, recognised text, access key',
   create: 'Back up now',
   creating: 'Making the backup',
   saved: {
@@ -46,8 +46,8 @@ export const backup = {
       '{{count, number}} container shares its number with another. Both are kept, and listed in Review.',
     duplicates_other:
       '{{count, number}} containers share their numbers with others. All are kept, and listed in Review.',
-    deletedSince_one: '{{count, number}} container deleted since',
-    deletedSince_other: '{{count, number}} containers deleted since',
+    deletedSince_one: '{{count, number}} container deleted since this backup',
+    deletedSince_other: '{{count, number}} containers deleted since this backup',
     keepDeleted: 'Leave deleted',
     revive: 'Bring back',
     confirm: 'Restore',
@@ -61,7 +61,7 @@ export const backup = {
     unchanged: 'Nothing has been changed.',
     notBackup: {
       title: 'This is not a Tanafuda backup',
-      message: 'Choose a file whose name starts with “tanafuda-backup”.',
+      message: 'Choose the file named “tanafuda-backup-….jsonl.gz”, without unzipping it.',
     },
     truncated: {
       title: 'This backup is incomplete',

@@ -7,12 +7,12 @@ export const backup: JapaneseMessages<typeof english> = {
   reminderAction: '作成する',
   status: {
     empty: 'まだ登録がありません',
-    emptyDetail: '前の端末のバックアップから復元できます。',
-    never: 'バックアップは未作成です',
-    neverDetail: '端末の紛失や故障に備えて作成してください。',
+    emptyDetail: '機種変更のときは、前の端末のバックアップから復元できます。',
+    never: 'バックアップ未作成',
+    neverDetail: '端末の紛失や故障に備えて、定期的に作成してください。',
     last: '前回のバックアップ\n{{dateTime}}',
     upToDate: 'その後、登録内容の変更はありません。',
-    pending: '{{date}}以降の変更は含まれていません。',
+    pending: '{{date}}以降の変更は、まだバックアップされていません。',
   },
   included: '含まれるもの',
   includedDetail: 'すべての箱と収納内容、印刷済みの番号、棚卸',
@@ -43,7 +43,7 @@ export const backup: JapaneseMessages<typeof english> = {
     removed_other: 'バックアップで削除済みの{{count, number}}件は、この端末でも削除されます。',
     duplicates_other:
       '{{count, number}}件の管理番号がほかの箱と重複します。どちらも残り、「要確認」に表示されます。',
-    deletedSince_other: 'その後に削除した箱：{{count, number}}件',
+    deletedSince_other: 'バックアップ後に削除した箱：{{count, number}}件',
     keepDeleted: '削除したままにする',
     revive: '台帳に戻す',
     confirm: '復元する',
@@ -55,7 +55,7 @@ export const backup: JapaneseMessages<typeof english> = {
     unchanged: '台帳は変更されていません。',
     notBackup: {
       title: 'バックアップファイルではありません',
-      message: '名前が「tanafuda-backup」で始まるファイルを選んでください。',
+      message: '「tanafuda-backup-….jsonl.gz」を、\n展開せずに選んでください。',
     },
     truncated: {
       title: 'ファイルが途中で切れています',

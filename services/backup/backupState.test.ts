@@ -1,20 +1,12 @@
-import { BACKUP_CREATED_AT, createBackupBytes, ignoreProgress } from '@/test/support/backupFiles';
+import { BACKUP_CREATED_AT, restoreFile, VERSION_1_BYTES } from '@/test/support/backupFiles';
 import { addContainer, createTestRegister, editContainer } from '@/test/support/testRegister';
 
 import type { Register } from '../register/registerTypes';
 import { readBackupState, recordBackup } from './backupState';
-import { restoreBackup } from './restoreBackup';
 
 async function takeSnapshot(register: Register) {
   const { changeCount } = await readBackupState(register.database);
   return { createdAt: BACKUP_CREATED_AT, changeCount };
-}
-
-async function restoreOtherRegister(register: Register) {
-  const source = await createTestRegister();
-  await addContainer(source);
-  const options = { revivesDeleted: false, reportProgress: ignoreProgress };
-  await restoreBackup(register, await createBackupBytes(source), options);
 }
 
 it('keeps the time of the oldest change when the record is edited again', async () => {
@@ -55,7 +47,7 @@ it('keeps a change pending that was made while the share sheet was open', async 
 it('takes the file that fills an empty register as its last backup', async () => {
   const register = await createTestRegister();
 
-  await restoreOtherRegister(register);
+  await restoreFile(register, VERSION_1_BYTES);
 
   expect(await readBackupState(register.database)).toMatchObject({
     lastBackupAt: BACKUP_CREATED_AT,
@@ -67,10 +59,22 @@ it("does not take a restored file as a backup of the register's own changes", as
   const register = await createTestRegister();
   const container = await addContainer(register);
 
-  await restoreOtherRegister(register);
+  await restoreFile(register, VERSION_1_BYTES);
 
   expect(await readBackupState(register.database)).toMatchObject({
     lastBackupAt: null,
     oldestPendingChangeAt: container.createdAt,
+  });
+});
+
+it('counts records merged from another file as changes that the last backup lacks', async () => {
+  const register = await createTestRegister();
+  await addContainer(register);
+  await recordBackup(register.database, await takeSnapshot(register));
+
+  await restoreFile(register, VERSION_1_BYTES);
+
+  expect(await readBackupState(register.database)).toMatchObject({
+    oldestPendingChangeAt: expect.any(String),
   });
 });

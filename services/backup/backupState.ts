@@ -43,19 +43,3 @@ export function recordBackup(
     [createdAt, changeCount, createdAt],
   );
 }
-
-/**
- * What a restore writes is held by its file, so it adds no pending change. For a register that was
- * empty, that file is also the last backup.
- */
-export function recordRestore(
-  executor: SqlExecutor,
-  initialState: BackupState,
-  backupCreatedAt: string,
-): Promise<void> {
-  const wasEmpty = initialState.changeCount === 0;
-  return executor.run('UPDATE backup_state SET lastBackupAt = ?, oldestPendingChangeAt = ?', [
-    wasEmpty ? backupCreatedAt : initialState.lastBackupAt,
-    initialState.oldestPendingChangeAt,
-  ]);
-}

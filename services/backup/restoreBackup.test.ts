@@ -1,117 +1,33 @@
-import { readFileSync } from 'node:fs';
-
-import fc from 'fast-check';
-
 import { storeSampleContainers } from '@/dev/sampleData/generateContainers';
-import type { StocktakeWithItems } from '@/domain/stocktake/stocktake';
-import { requiredTextSchema } from '@/domain/validation/fieldSchemas';
-import { createBackupBytes, ignoreProgress } from '@/test/support/backupFiles';
+import {
+  copyRegister,
+  createBackupBytes,
+  readContents,
+  restoreFile,
+  VERSION_1_BYTES,
+} from '@/test/support/backupFiles';
 import { createTestServices } from '@/test/support/createTestServices';
+import { ignoreProgress } from '@/test/support/ignoreProgress';
 import { readEntities } from '@/test/support/syncDevice';
 import { addContainer, createTestRegister, editContainer } from '@/test/support/testRegister';
+import { setUpStocktake } from '@/test/support/testStocktake';
 
-import { findContainerById, listInventoryLines } from '../containers/containerQueries';
-import { queryCount } from '../database/bulkStatements';
+import { findContainerById } from '../containers/containerQueries';
 import { getNextLabelNo } from '../labels/nextLabelNo';
-import { recordPrintedRange } from '../labels/printedRangeCommands';
 import { openRegister } from '../register/openRegister';
 import type { Register } from '../register/registerTypes';
 import { WorkCancelledError } from '../reportProgress';
 import { searchContainers } from '../search/searchContainers';
 import { recordScan } from '../stocktake/scanCommands';
-import { forEachStocktake } from '../stocktake/stocktakeBackup';
-import { finishStocktake, startStocktake } from '../stocktake/stocktakeCommands';
+import { findStocktake } from '../stocktake/stocktakeQueries';
 import { replaceConnection } from '../sync/syncConnection';
 import { previewRestore, restoreBackup } from './restoreBackup';
-
-const VERSION_1_BYTES = readFileSync('test/fixtures/backup/version-1.jsonl.gz');
-
-function restore(register: Register, fileBytes: Uint8Array, revivesDeleted = false) {
-  return restoreBackup(register, fileBytes, { revivesDeleted, reportProgress: ignoreProgress });
-}
-
-async function copyRegister(source: Register) {
-  const register = await createTestRegister();
-  await restore(register, await createBackupBytes(source));
-  return register;
-}
-
-async function readContents({ database }: Register) {
-  const stocktakes: StocktakeWithItems[] = [];
-  await forEachStocktake(database, async (stocktake) => void stocktakes.push(stocktake));
-  const searchRows = await database.query('SELECT * FROM container_search ORDER BY containerId');
-  return { ...(await readEntities(database)), stocktakes, searchRows };
-}
-
-describe('backup then restore', () => {
-  const text = fc
-    .oneof(fc.string({ unit: 'binary', maxLength: 12 }), fc.constantFrom('a\r\nb', '"\\\u2028x'))
-    .filter((value) => requiredTextSchema.safeParse(value).success);
-  const record = fc.record({
-    values: fc.record({ title: text, shelf: text, yearFrom: fc.option(fc.constant('2018-04-01')) }),
-    lineTexts: fc.array(text, { maxLength: 3 }),
-    changes: fc.record({ position: text, deleted: fc.boolean() }, { requiredKeys: [] }),
-    isScanned: fc.boolean(),
-  });
-
-  it('reproduces every record, line, printed range and stocktake', async () => {
-    const records = fc.array(record, { maxLength: 5 });
-
-    await fc.assert(
-      fc.asyncProperty(records, fc.boolean(), async (generatedRecords, isFinished) => {
-        const source = await createTestRegister();
-        await addContainer(source);
-        const stocktakeId = await source.write(async (transaction) => {
-          await recordPrintedRange(transaction, {
-            firstLabelNo: 'D-000001',
-            lastLabelNo: 'D-000009',
-          });
-          return startStocktake(transaction, { site: 'Warehouse A', shelf: null });
-        });
-        for (const { values, lineTexts, changes, isScanned } of generatedRecords) {
-          const { id, labelNo } = await addContainer(source, values, lineTexts);
-          if (isScanned)
-            await source.write((transaction) => recordScan(transaction, stocktakeId, labelNo));
-          await editContainer(source, id, changes);
-        }
-        if (isFinished)
-          await source.write((transaction) => finishStocktake(transaction, stocktakeId));
-
-        expect(await readContents(await copyRegister(source))).toEqual(await readContents(source));
-      }),
-      { seed: 7, numRuns: 60 },
-    );
-  });
-
-  it('reproduces a register of several pages', async () => {
-    const source = await createTestRegister();
-    await storeSampleContainers(source, { containerCount: 1001, lineCount: 2 });
-
-    expect(await readContents(await copyRegister(source))).toEqual(await readContents(source));
-  });
-
-  it('holds none of a write that starts during the backup', async () => {
-    const source = await createTestRegister();
-    const container = await addContainer(source, { title: 'before' }, ['line']);
-    let edit: Promise<unknown> | undefined;
-
-    const fileBytes = await createBackupBytes(source, async () => {
-      edit ??= editContainer(source, container.id, { title: 'after' });
-      await new Promise((resolve) => setTimeout(resolve, 5));
-    });
-    await edit;
-
-    const register = await createTestRegister();
-    await restore(register, fileBytes);
-    expect(await findContainerById(register.database, container.id)).toEqual(container);
-  });
-});
 
 describe('a file of format version 1', () => {
   it('restores its records, lines, printed range and stocktake', async () => {
     const register = await createTestRegister();
 
-    await restore(register, VERSION_1_BYTES);
+    await restoreFile(register, VERSION_1_BYTES);
 
     const contents = await readContents(register);
     expect(contents.container).toHaveLength(3);
@@ -128,13 +44,12 @@ describe('a file of format version 1', () => {
       '4月分',
     ]);
     expect(contents.stocktakes.map(({ items }) => items.length)).toEqual([3]);
-    expect(await getNextLabelNo(register)).toBe('D-000066');
   });
 
   it('becomes searchable', async () => {
     const register = await createTestRegister();
 
-    await restore(register, VERSION_1_BYTES);
+    await restoreFile(register, VERSION_1_BYTES);
 
     const page = await searchContainers(register.database, { query: '302号室' });
     expect(JSON.stringify(page)).toContain('D-000001');
@@ -144,10 +59,10 @@ describe('a file of format version 1', () => {
 describe('merging', () => {
   it('changes nothing the second time', async () => {
     const register = await createTestRegister();
-    await restore(register, VERSION_1_BYTES);
+    await restoreFile(register, VERSION_1_BYTES);
     const expectedContents = await readContents(register);
 
-    const result = await restore(register, VERSION_1_BYTES);
+    const result = await restoreFile(register, VERSION_1_BYTES);
 
     expect(result).toMatchObject({ hasChanges: false, unchangedCount: 2 });
     expect(await readContents(register)).toEqual(expectedContents);
@@ -161,7 +76,7 @@ describe('merging', () => {
     await addContainer(register);
     const expectedContents = await readContents(register);
 
-    await restore(register, fileBytes);
+    await restoreFile(register, fileBytes);
 
     expect(await readContents(register)).toEqual(expectedContents);
   });
@@ -173,26 +88,92 @@ describe('merging', () => {
     await editContainer(source, id, { title: '契約書' });
     await editContainer(register, id, { shelf: '棚2' });
 
-    await restore(register, await createBackupBytes(source));
+    await restoreFile(register, await createBackupBytes(source));
 
     expect(await findContainerById(register.database, id)).toMatchObject({
       title: '契約書',
       shelf: '棚2',
     });
   });
+});
 
-  it('queues only the entities that it changes for the server', async () => {
+describe('on a new phone', () => {
+  it('numbering continues after the last printed label', async () => {
+    const register = await createTestRegister();
+
+    await restoreFile(register, VERSION_1_BYTES);
+
+    expect(await getNextLabelNo(register)).toBe('D-000066');
+  });
+
+  it('numbering skips the number of a deleted record', async () => {
     const source = await createTestRegister();
-    await addContainer(source, {}, ['known']);
+    await addContainer(source);
+    await editContainer(source, (await addContainer(source)).id, { deleted: true });
+
+    expect(await getNextLabelNo(await copyRegister(source))).toBe('D-000003');
+  });
+
+  it('a stocktake in progress keeps its scans and takes more', async () => {
+    const { register: source, stocktake, lease, invoices } = await setUpStocktake();
+    await stocktake.scanLabel(lease.labelNo);
     const register = await copyRegister(source);
-    await addContainer(source, {}, ['new']);
-    await register.database.transaction(async (transaction) => {
-      await replaceConnection(transaction, { serverUrl: 'https://sync.example', databaseId: 'id' });
+
+    await register.write((transaction) => recordScan(transaction, stocktake.id, invoices.labelNo));
+
+    expect(await findStocktake(register.database, stocktake.id)).toMatchObject({
+      counts: { found: 2, missing: 0 },
     });
+  });
+});
 
-    await restore(register, await createBackupBytes(source));
+describe('with a server set', () => {
+  function connectRegister({ database }: Register) {
+    return database.transaction((transaction) =>
+      replaceConnection(transaction, { serverUrl: 'https://sync.example', databaseId: 'id' }),
+    );
+  }
 
-    expect(await queryCount(register.database, 'SELECT count(*) AS count FROM sync_ops')).toBe(2);
+  async function listQueuedPayloads({ database }: Register) {
+    const ops = await database.query<{ payload: string }>(
+      'SELECT payload FROM sync_ops ORDER BY entityId',
+    );
+    return ops.map(({ payload }) => JSON.parse(payload));
+  }
+
+  it('queues an op for each entity that it adds', async () => {
+    const register = await createTestRegister();
+    await connectRegister(register);
+
+    await restoreFile(register, VERSION_1_BYTES);
+
+    const entities = Object.values(await readEntities(register.database)).flat();
+    expect(new Set(await listQueuedPayloads(register))).toEqual(new Set(entities));
+  });
+
+  it('queues a record that it updates, and none that is unchanged', async () => {
+    const source = await createTestRegister();
+    await addContainer(source, {}, ['unchanged']);
+    const { id } = await addContainer(source);
+    const register = await copyRegister(source);
+    await editContainer(source, id, { title: '契約書' });
+    await connectRegister(register);
+
+    await restoreFile(register, await createBackupBytes(source));
+
+    expect(await listQueuedPayloads(register)).toMatchObject([{ id, title: '契約書' }]);
+  });
+
+  it('queues a record that it brings back', async () => {
+    const register = await createTestRegister();
+    const { id } = await addContainer(register);
+    const fileBytes = await createBackupBytes(register);
+    await editContainer(register, id, { deleted: true });
+    await connectRegister(register);
+
+    await restoreFile(register, fileBytes, { revivesDeleted: true });
+
+    expect(await listQueuedPayloads(register)).toMatchObject([{ id, deleted: false }]);
   });
 });
 
@@ -236,65 +217,7 @@ describe('the preview', () => {
 
     const preview = await previewRestore(register.database, fileBytes, ignoreProgress);
 
-    expect(await restore(register, fileBytes)).toMatchObject(preview);
-  });
-});
-
-describe('a record deleted since the backup', () => {
-  async function deleteAfterBackup() {
-    const register = await createTestRegister();
-    const container = await addContainer(register, {}, ['契約書']);
-    const fileBytes = await createBackupBytes(register);
-    await editContainer(register, container.id, { deleted: true });
-    return { register, container, fileBytes };
-  }
-
-  it('stays deleted unless it is asked for', async () => {
-    const { register, container, fileBytes } = await deleteAfterBackup();
-
-    await restore(register, fileBytes);
-
-    expect(await findContainerById(register.database, container.id)).toMatchObject({
-      deleted: true,
-    });
-  });
-
-  it('comes back with its lines when it is asked for', async () => {
-    const { register, container, fileBytes } = await deleteAfterBackup();
-
-    await restore(register, fileBytes, true);
-
-    expect(await findContainerById(register.database, container.id)).toMatchObject({
-      deleted: false,
-    });
-    expect(await listInventoryLines(register.database, container.id)).toMatchObject([
-      { text: '契約書', deleted: false },
-    ]);
-  });
-
-  it('is reported when its number is now in use', async () => {
-    const { register, container, fileBytes } = await deleteAfterBackup();
-    await addContainer(register, { labelNo: container.labelNo });
-
-    expect(await restore(register, fileBytes, true)).toMatchObject({
-      revivedCount: 0,
-      blockedContainers: [{ id: container.id }],
-    });
-  });
-
-  it('is reported when another one that comes back has its number', async () => {
-    const { register, container, fileBytes } = await deleteAfterBackup();
-    const other = await addContainer(await createTestRegister(), { labelNo: container.labelNo });
-    const source = await createTestRegister();
-    await restore(source, fileBytes);
-    await source.write((transaction) => transaction.storeEntities({ container: [other] }));
-    await register.write((transaction) => transaction.storeEntities({ container: [other] }));
-    await editContainer(register, other.id, { deleted: true });
-
-    expect(await restore(register, await createBackupBytes(source), true)).toMatchObject({
-      revivedCount: 1,
-      blockedContainers: [{ id: container.id }],
-    });
+    expect(await restoreFile(register, fileBytes)).toMatchObject(preview);
   });
 });
 
@@ -311,7 +234,7 @@ describe('the register stays as it was', () => {
       services.databases.interceptStatement = () => {
         if (statementIndex++ === failingIndex) throw new Error('disk I/O error');
       };
-      const result = await restore(register, VERSION_1_BYTES).catch(() => null);
+      const result = await restoreFile(register, VERSION_1_BYTES).catch(() => null);
       services.databases.interceptStatement = null;
       if (result) break;
       expect(await readContents(register)).toEqual(expectedContents);
@@ -344,7 +267,7 @@ describe('the register stays as it was', () => {
     const register = await createTestRegister();
     const expectedContents = await readContents(register);
 
-    const result = restore(register, fileBytes.subarray(0, -1));
+    const result = restoreFile(register, fileBytes.subarray(0, -1));
 
     await expect(result).rejects.toMatchObject({ problem: 'truncated' });
     expect(await readContents(register)).toEqual(expectedContents);

@@ -8,7 +8,7 @@ import { findMergeChanges, mergeEntityBatch } from '../register/mergeEntityBatch
 import type { Register, RegisterTransaction } from '../register/registerTypes';
 import type { ReportProgress } from '../reportProgress';
 import { hasStocktake, insertStocktakeIfAbsent } from '../stocktake/stocktakeBackup';
-import { readBackupState, recordRestore } from './backupState';
+import { readBackupState, recordBackup } from './backupState';
 import { type RevivalResult, reviveContainers } from './reviveContainers';
 
 export interface RestorePreview extends RestoreSummary {
@@ -88,11 +88,15 @@ export function restoreBackup(
   { revivesDeleted, reportProgress }: RestoreOptions,
 ): Promise<RestoreResult> {
   return register.write(async (transaction) => {
-    const initialState = await readBackupState(transaction);
+    const wasEmpty = (await readBackupState(transaction)).changeCount === 0;
     const summary = await tallyPages(transaction, fileBytes, reportProgress, (page) =>
       mergePage(transaction, page),
     );
-    await recordRestore(transaction, initialState, summary.backupCreatedAt);
+    if (wasEmpty) {
+      // Only then does the file hold the whole register.
+      const { changeCount } = await readBackupState(transaction);
+      await recordBackup(transaction, { createdAt: summary.backupCreatedAt, changeCount });
+    }
     const revival = await reviveContainers(
       transaction,
       revivesDeleted ? summary.deletedSinceIds : [],

@@ -1,5 +1,6 @@
 import { createBackupHeader } from '@/domain/backup/backupFormat';
 import { createGzipLineWriter } from '@/domain/backup/gzipLines';
+import { splitIntoChunks } from '@/domain/collections';
 
 import { queryCount } from '../database/bulkStatements';
 import type { Database, SqlExecutor } from '../database/sqlTypes';
@@ -10,6 +11,9 @@ import { type BackupSnapshot, readBackupState } from './backupState';
 
 /** Lines come first, so that a restore builds each container's search text once. */
 const ENTITY_ORDER = ['inventoryLine', 'container', 'printedLabelRange'] as const;
+
+/** A backup or a restore yields after each page, and a container costs several times a line. */
+const PAGE_SIZES = { inventoryLine: 1000, container: 250, printedLabelRange: 1000 } as const;
 
 export interface BackupOutput {
   createdAt: string;
@@ -41,9 +45,11 @@ export function writeBackup(
 
     await writer.writeLine(JSON.stringify(createBackupHeader(createdAt)));
     for (const entityType of ENTITY_ORDER) {
-      await forEachEntityPage(executor, entityType, (entities) =>
-        writePage({ [entityType]: entities }, entities.length),
-      );
+      await forEachEntityPage(executor, entityType, async (entities) => {
+        for (const chunk of splitIntoChunks(entities, PAGE_SIZES[entityType])) {
+          await writePage({ [entityType]: chunk }, chunk.length);
+        }
+      });
     }
     await forEachStocktake(executor, (stocktake) =>
       writePage({ stocktake: [stocktake] }, stocktake.items.length),

@@ -1,10 +1,18 @@
+import { readFileSync } from 'node:fs';
+
+import type { StocktakeWithItems } from '@/domain/stocktake/stocktake';
+import { restoreBackup } from '@/services/backup/restoreBackup';
 import { writeBackup } from '@/services/backup/writeBackup';
 import type { Register } from '@/services/register/registerTypes';
-import type { ReportProgress } from '@/services/reportProgress';
+import { forEachStocktake } from '@/services/stocktake/stocktakeBackup';
+
+import { ignoreProgress } from './ignoreProgress';
+import { readEntities } from './syncDevice';
+import { createTestRegister } from './testRegister';
 
 export const BACKUP_CREATED_AT = '2026-05-25T03:00:00.000Z';
 
-export const ignoreProgress: ReportProgress = async () => {};
+export const VERSION_1_BYTES = readFileSync('test/fixtures/backup/version-1.jsonl.gz');
 
 export async function createBackupBytes(register: Register, reportProgress = ignoreProgress) {
   const chunks: Uint8Array[] = [];
@@ -14,4 +22,27 @@ export async function createBackupBytes(register: Register, reportProgress = ign
     reportProgress,
   });
   return new Uint8Array(Buffer.concat(chunks));
+}
+
+export function restoreFile(
+  register: Register,
+  fileBytes: Uint8Array,
+  { revivesDeleted = false } = {},
+) {
+  return restoreBackup(register, fileBytes, { revivesDeleted, reportProgress: ignoreProgress });
+}
+
+/** A new register, restored from a backup of `source`. */
+export async function copyRegister(source: Register) {
+  const register = await createTestRegister();
+  await restoreFile(register, await createBackupBytes(source));
+  return register;
+}
+
+/** Everything that a backup holds, and the search rows derived from it. */
+export async function readContents({ database }: Register) {
+  const stocktakes: StocktakeWithItems[] = [];
+  await forEachStocktake(database, async (stocktake) => void stocktakes.push(stocktake));
+  const searchRows = await database.query('SELECT * FROM container_search ORDER BY containerId');
+  return { ...(await readEntities(database)), stocktakes, searchRows };
 }

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { openBackup } from '@/domain/backup/backupFormat';
 import { changeContainer } from '@/domain/containers/containerChanges';
 import { DAY_MS } from '@/domain/time/durations';
+import { VERSION_1_BYTES } from '@/test/support/backupFiles';
 
+import { holdProgress } from '../holdProgress';
 import type { Scenario } from '../scenario';
-
-const FIXTURE_PATH = 'test/fixtures/backup/version-1.jsonl.gz';
 
 /** A colleague's later backup, in which three records are deleted and one is renumbered. */
 function createLaterBackup(fileBytes: Buffer) {
@@ -29,6 +29,8 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
     await page.getByText(text).filter({ visible: true }).first().waitFor();
     await capture(name);
   };
+  const captureProgress = (name: string, startWork: () => Promise<void>) =>
+    holdProgress(page, startWork, () => capture(name));
   const openScreen = async () => {
     await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
     await press(t('settings.backup'));
@@ -49,7 +51,10 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await openScreen();
   await captureText('never', t('backup.status.neverDetail'));
 
-  const [download] = await Promise.all([page.waitForEvent('download'), press(t('backup.create'))]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    captureProgress('backing-up', () => press(t('backup.create'))),
+  ]);
   await captureText('saved-question', t('backup.saved.title'));
   await press(t('backup.saved.confirm'));
   await captureText('up-to-date', t('backup.status.upToDate'));
@@ -57,16 +62,18 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   const ownBackup = await readFile(await download.path());
   await chooseFile(t('backup.restore.choose'), ownBackup.subarray(0, 5000));
   await captureText('truncated', t('backup.problems.truncated.title'));
-  await chooseFile(t('backup.restore.chooseAnother'), ownBackup);
+  await chooseFile(t('backup.restore.chooseAnother'), gunzipSync(ownBackup));
+  await captureText('not-a-backup', t('backup.problems.notBackup.title'));
+  await captureProgress('checking', () => chooseFile(t('backup.restore.chooseAnother'), ownBackup));
   await captureText('nothing-new', t('backup.restore.nothingNew'));
   await press(t('common.done'));
 
-  const otherBackup = await readFile(FIXTURE_PATH);
-  await chooseFile(t('backup.restore.choose'), otherBackup);
+  await chooseFile(t('backup.restore.choose'), VERSION_1_BYTES);
   await captureText('preview', t('backup.restore.mergeNote'));
   await press(t('backup.restore.confirm'));
   await captureText('result', t('backup.restore.finished'));
   await press(t('common.done'));
+  await capture('pending-changes');
 
   await chooseFile(t('backup.restore.choose'), createLaterBackup(ownBackup));
   await captureText('preview-deletes', t('backup.restore.removed', { count: 3 }));
@@ -76,6 +83,6 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await chooseFile(t('backup.restore.choose'), ownBackup);
   await page.getByRole('radio', { name: t('backup.restore.revive') }).click();
   await capture('deleted-since');
-  await press(t('backup.restore.confirm'));
+  await captureProgress('restoring', () => press(t('backup.restore.confirm')));
   await captureText('number-in-use', t('backup.restore.blocked', { count: 2 }));
 };

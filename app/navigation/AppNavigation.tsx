@@ -1,7 +1,7 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { type ReactNode, use, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { DialogHost } from '@/components/ui/DialogHost';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -26,7 +26,12 @@ function useNavigationTheme(): Theme {
 export function AppNavigation(): ReactNode {
   const hasOverlay = useOverlayStore((state) => state.openCount > 0);
   return (
-    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+      // A screen that mounts while the keyboard is open would not avoid it.
+      onStateChange={() => Keyboard.dismiss()}
+    >
       <PortalProvider shouldAddRootHost={false}>
         <View aria-hidden={hasOverlay} collapsable={false} style={styles.screens}>
           <TabNavigator />

@@ -41,7 +41,6 @@ export function CameraGuide({ subject, hint, feedback }: CameraGuideProps): Reac
           {feedback && <Icon name={TONE_ICONS[feedback.tone]} color={color} />}
           <AppText
             variant="label"
-            aria-live="polite"
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             style={[styles.hint, { color }]}
           >

@@ -11,6 +11,7 @@ import { ThemeContext } from '@/contexts/ThemeContext';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
+import { HEADER_HEIGHT } from '../ui/Screen';
 
 interface DarkOverlayProps extends PropsWithChildren {
   title: string;
@@ -27,7 +28,7 @@ export function DarkOverlay({
 }: DarkOverlayProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Overlay onClose={onClose}>
+    <Overlay title={title} onClose={onClose}>
       <ThemeContext value="dark">
         <StatusBar style="light" />
         <SafeAreaView style={styles.screen}>
@@ -54,7 +55,7 @@ export function DarkOverlay({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: CAMERA_COLORS.background },
   header: {
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

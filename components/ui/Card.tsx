@@ -11,7 +11,10 @@ import {
 import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
-export interface CardProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> {
+export interface CardProps extends Pick<
+  PressableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'aria-selected'
+> {
   children: ReactNode;
   onPress?: () => void;
   onLongPress?: () => void;

@@ -20,9 +20,9 @@ export function DialogHost(): ReactNode {
   if (!dialog) return null;
 
   return (
-    <Overlay onClose={cancelDialog}>
+    <Overlay title={dialog.title} onClose={cancelDialog}>
       <Scrim onPress={cancelDialog} />
-      <View aria-modal style={styles.frame}>
+      <View style={styles.frame}>
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
           <AppText variant="section" role="heading">
             {dialog.title}

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -19,8 +20,12 @@ interface NoticeProps {
 /** A tinted message inside a screen. */
 export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps): ReactNode {
   const { tint, text } = useColors()[tone];
+  useAnnouncement(tone === 'error' ? message : null);
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: tint }]}>
+    <View
+      aria-live={tone === 'error' ? 'off' : 'polite'}
+      style={[styles.notice, { backgroundColor: tint }]}
+    >
       <Icon name={icon ?? TONE_ICONS[tone]} color={text} />
       <AppText variant="secondary" tone={tone} style={styles.message}>
         {message}

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -25,6 +26,7 @@ interface ProgressPanelProps {
 export function ProgressPanel({ fraction, onCancel, ...content }: ProgressPanelProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  useAnnouncement(content.title);
   return (
     <EmptyState {...content}>
       {fraction === undefined ? (

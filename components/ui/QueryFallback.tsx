@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/contexts/ThemeContext';
@@ -19,11 +19,9 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactNode {
 
   if (!query.isError) {
     return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.primary.accent}
-        style={styles.spinner}
-      />
+      <View accessible aria-label={t('common.loading')} style={styles.spinner}>
+        <ActivityIndicator color={colors.primary.accent} />
+      </View>
     );
   }
   return (
@@ -39,5 +37,5 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  spinner: { flex: 1, padding: SPACING.xl },
+  spinner: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xl },
 });

@@ -20,6 +20,7 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
+export const HEADER_HEIGHT = 56;
 const COMPACT_TITLE_LENGTH = 10;
 
 /** The frame of every screen. Its child is a `ScreenScroll`, a `CardList` or an `EmptyState`. */
@@ -67,7 +68,7 @@ export function ScreenScroll({ children }: PropsWithChildren): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: {
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.md,

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '@/constants/layout';
+import { BAR_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useKeyboardInset } from '@/hooks/useKeyboardInset';
 
 import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
@@ -24,17 +25,21 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay title={title} onClose={onClose}>
       <Scrim onPress={onClose} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, { paddingTop: insets.top + SPACING.lg }]}
-      >
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.frame, { paddingTop: insets.top + SPACING.lg }]}>
+        <View style={[styles.sheet, { paddingBottom: keyboardInset }]}>
           <View style={styles.header}>
-            <AppText variant="section" role="heading" numberOfLines={2} style={styles.title}>
+            <AppText
+              variant="section"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -42,7 +47,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
           <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Overlay>
   );
 }

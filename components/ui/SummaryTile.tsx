@@ -28,12 +28,15 @@ export function SummaryTile({
 }: SummaryTileProps): ReactNode {
   const { accent, tint } = useColors()[tone];
   const countText = count.toLocaleString('en-US');
+  const label = `${caption} ${countText}`;
   return (
     <Card
+      aria-label={label}
+      aria-selected={isActive}
       onPress={onPress}
       style={[styles.tile, { borderLeftColor: accent }, isActive && { backgroundColor: tint }]}
     >
-      <View accessible aria-label={`${caption} ${countText}`}>
+      <View accessible={!onPress} aria-label={onPress ? undefined : label}>
         <View style={styles.valueRow}>
           <Icon name={icon} size={16} color={accent} />
           <AppText variant="section" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { createThemedStyles, useColors } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 
@@ -26,6 +27,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const footnote = error || hint;
+  useAnnouncement(error && `${label}: ${error}`);
 
   return (
     <View style={styles.field}>
@@ -45,6 +47,7 @@ export function TextField(props: TextFieldProps): ReactNode {
       >
         <TextInput
           aria-label={label}
+          accessibilityHint={footnote}
           autoCorrect={false}
           placeholderTextColor={colors.secondaryText}
           {...inputProps}
@@ -65,7 +68,6 @@ export function TextField(props: TextFieldProps): ReactNode {
           variant="caption"
           tone={error ? 'error' : 'muted'}
           role={error ? 'alert' : undefined}
-          aria-live="polite"
         >
           {footnote}
         </AppText>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -10,6 +10,7 @@ import type { ToastContent } from '@/stores/toasts';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { HEADER_HEIGHT } from './Screen';
 import { TONE_ICONS } from './toneIcons';
 
 function ToastCard({
@@ -23,8 +24,13 @@ function ToastCard({
   if (!isVisible) return null;
   const { message, tone, action } = content;
 
+  // Not `accessible`, which would hide the action from screen readers.
   return (
-    <View style={[styles.toast, { borderLeftColor: colors[tone].accent }]}>
+    <Pressable
+      accessible={false}
+      onPress={() => hide()}
+      style={[styles.toast, { borderLeftColor: colors[tone].accent }]}
+    >
       <Icon name={TONE_ICONS[tone]} size={22} color={colors[tone].accent} />
       <AppText variant="label" style={styles.message}>
         {message}
@@ -40,16 +46,16 @@ function ToastCard({
           style={styles.action}
         />
       )}
-    </View>
+    </Pressable>
   );
 }
 
 const TOAST_CONFIG: ToastConfig = { app: (parameters) => <ToastCard {...parameters} /> };
 
-/** Toasts appear at the top, where they cover neither the main actions nor the keyboard. */
+/** Toasts appear below the header, clear of the back button, the main actions and the keyboard. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

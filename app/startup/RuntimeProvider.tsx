@@ -32,7 +32,8 @@ export function RuntimeProvider({
   } = useQuery({ queryKey: ['runtime'], queryFn: loadRuntime, structuralSharing: false });
 
   useEffect(() => {
-    if (!isPending) services.system.hideSplashScreen();
+    // The clean-up also runs when the first render fails and the error boundary unmounts this.
+    return isPending ? () => services.system.hideSplashScreen() : undefined;
   }, [isPending, services]);
 
   useEffect(() => void deleteExpiredSharedFiles(services.temporaryFiles), [services]);

@@ -227,6 +227,16 @@ describe('finishing', () => {
     expect(screen.getByText(/2 containers will be reported missing/)).toBeOnTheScreen();
   });
 
+  it('ignores scans while the question is open', async () => {
+    const app = await openStocktake();
+    await tap('Finish');
+
+    await app.scanCode('D-000001');
+
+    await tap('Keep scanning');
+    expect(screen.getByLabelText('Found 0')).toBeOnTheScreen();
+  });
+
   it('does not ask when everything is found', async () => {
     const app = await openStocktake({ scopeName: /Shelf 2/ });
     await app.scanCode('D-000003');

@@ -7,6 +7,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import type { LabelScanner } from '@/hooks/useLabelScanner';
+import { useOverlayStore } from '@/stores/overlayStore';
 
 import { CameraViewport } from '../camera/CameraViewport';
 import { Notice } from '../ui/Notice';
@@ -25,7 +26,13 @@ export function ScannerPanel({ scanner, hint }: ScannerPanelProps): ReactNode {
   const { permission, requestPermission } = useCameraPermission();
   const allowCamera = useAction(requestPermission);
   const openSettings = useAction(() => system.openSettings());
+  const isCovered = useOverlayStore((state) => state.openCount > 0);
   const height = Math.round(useWindowDimensions().height * CAMERA_TO_WINDOW_HEIGHT_RATIO);
+
+  /** A scan under a sheet or dialog would change the counts that it asks about. */
+  function handleBarcode(data: string): void {
+    if (!isCovered) scanner.onBarcodeScanned(data);
+  }
 
   if (permission === undefined || permission === 'granted') {
     return (
@@ -33,7 +40,7 @@ export function ScannerPanel({ scanner, hint }: ScannerPanelProps): ReactNode {
         subject="label"
         hint={hint}
         feedback={scanner.feedback}
-        onBarcodeScanned={scanner.onBarcodeScanned}
+        onBarcodeScanned={handleBarcode}
         style={{ height }}
       />
     );

@@ -18,9 +18,11 @@ interface ScopePickerProps {
 /** Chooses a site, then the whole of it or one of its shelves. */
 export function ScopePicker({ sites, onSelect }: ScopePickerProps): ReactNode {
   const { t } = useTranslation();
-  const [site, setSite] = useState(sites[0]?.value ?? '');
+  const [chosenSite, setChosenSite] = useState<string | null>(null);
+  // The chosen site can be renamed or emptied while the picker is mounted.
+  const activeSite = sites.find(({ value }) => value === chosenSite) ?? sites[0];
+  const site = activeSite?.value ?? '';
   const shelves = useShelves(site).data ?? [];
-  const siteContainerCount = sites.find(({ value }) => value === site)?.containerCount ?? 0;
 
   return (
     <>
@@ -30,7 +32,7 @@ export function ScopePicker({ sites, onSelect }: ScopePickerProps): ReactNode {
             key={value}
             label={value}
             isActive={value === site}
-            onPress={() => setSite(value)}
+            onPress={() => setChosenSite(value)}
           />
         ))}
       </ChipRow>
@@ -38,7 +40,7 @@ export function ScopePicker({ sites, onSelect }: ScopePickerProps): ReactNode {
         <MenuRow
           icon="business-outline"
           title={t('stocktake.wholeSite')}
-          value={t('common.containerCount', { count: siteContainerCount })}
+          value={t('common.containerCount', { count: activeSite?.containerCount ?? 0 })}
           onPress={() => onSelect({ site, shelf: null })}
         />
         {shelves.map(({ value: shelf, containerCount }) => (

@@ -1,4 +1,5 @@
-const DITTO_PATTERN = /^[(（]?(?:〃+|同上|同|仝|々|″|["＂”“゛]|↑|ditto)[)）]?。?$/i;
+const DITTO_PATTERN =
+  /^[(（]?(?:〃+|同\s*上|(?:上[にと])?同じ|同|仝|々|″|["＂”“゛]|↑|ditto)[)）]?。?$/i;
 const PLACEHOLDER_PATTERN = /^(?:[-‐‑–—―−─ー－/／?？]+|なし|無し|無|不明|未定|n\/a|none)$/i;
 const TOTAL_PATTERN =
   /^(?:(?:総?合\s*|小\s*|総\s*|累\s*)?計|以\s*上|以下余白|(?:sub|grand )?total)(?:$|[\s:：(（\d０-９])/i;

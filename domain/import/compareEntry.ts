@@ -14,17 +14,12 @@ const TEXT_BY_FIELD = {
   status: ({ undecidedReason }) => undecidedReason ?? '',
 } satisfies Record<string, (values: LedgerValues) => string>;
 
-const COMPARED_FIELDS = [
-  'title',
-  'location',
-  'propertyName',
-  'docType',
-  'dateSpan',
-  'status',
-] as const;
+type ComparedField = keyof typeof TEXT_BY_FIELD;
+
+const COMPARED_FIELDS = Object.keys(TEXT_BY_FIELD) as ComparedField[];
 
 export interface Difference {
-  field: (typeof COMPARED_FIELDS)[number] | 'inventory';
+  field: ComparedField | 'inventory';
   /** For `status`, an `UndecidedReason` or empty. For `inventory`, the lines that the record lacks. */
   fileText: string;
   recordText: string;

@@ -7,14 +7,23 @@ import { removePlaceholder } from './cellMarks';
 import type { LedgerRow, LedgerValues, RowError, SheetLayout } from './ledgerTypes';
 
 const FISCAL_HEADER_PATTERN = /年\s*度|fiscal/i;
-const RANGE_SEPARATOR_PATTERN = /\s*(?:[~〜、,]|から|-(?=\d{4}|\D))\s*/;
-const BARE_YEAR_PATTERN = new RegExp(`^(\\d{4}|${ERA_NAME} ?${ERA_YEAR})年?$`, 'i');
+/** `-`, `/` and `・` also separate a year from its month, so they count only before a full year. */
+const YEAR_SEPARATOR_PATTERN = /\s*(?:[~〜、,]|から|[-/・](?=\d{4}|\D))\s*/;
+const FULL_YEAR = `\\d{4}|${ERA_NAME} ?${ERA_YEAR}`;
+const YEAR_UNIT = '(?:年度?)?';
+/** A later year can omit its era. */
+const YEAR_LIST_PATTERN = new RegExp(
+  `^(?:${FULL_YEAR})${YEAR_UNIT}(?:~(?:${FULL_YEAR}|\\d\\d?)${YEAR_UNIT})*$`,
+  'i',
+);
+/** What an office writes in place of a date that does not exist yet. */
+const OPEN_ENDED_PATTERN = /^(?:継続中?|契約中|現在|随時|自動更新)$/;
 
-/** Under a 年度 header, `2018` and `H30～R2` are fiscal years, which start in April. */
+/** Under a 年度 header, `2018` and `H25～27` are fiscal years, which start in April. */
 function markFiscalYears(text: string): string {
-  const parts = text.normalize('NFKC').split(RANGE_SEPARATOR_PATTERN).filter(Boolean);
-  if (!parts.every((part) => BARE_YEAR_PATTERN.test(part))) return text;
-  return parts.map((part) => part.replace(BARE_YEAR_PATTERN, '$1年度')).join('~');
+  const years = text.normalize('NFKC').split(YEAR_SEPARATOR_PATTERN).filter(Boolean);
+  if (!YEAR_LIST_PATTERN.test(years.join('~'))) return text;
+  return years.map((year) => year.replace(/(?:年度?)?$/, '年度')).join('~');
 }
 
 function parseDateCell(text: string, header: string): DateSpan | null {
@@ -40,7 +49,7 @@ export function createDateReader(layout: SheetLayout): (rows: readonly LedgerRow
     for (const { rowNumber, cells } of rows) {
       for (const { header, target, index, spanByText } of dateColumns) {
         const text = removePlaceholder(cells[index] ?? '');
-        if (text === '') continue;
+        if (text === '' || OPEN_ENDED_PATTERN.test(text)) continue;
         if (!spanByText.has(text)) spanByText.set(text, parseDateCell(text, header));
         const span = spanByText.get(text);
         if (!span) errors.push({ rowNumber, cause: 'invalidDate', value: text });

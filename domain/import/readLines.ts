@@ -18,17 +18,24 @@ export function splitCellLines(cell: string): string[] {
     .filter(Boolean);
 }
 
-function collectLines(
+/** Reads each row's cells in the order of `targets`, whatever the order of the file's columns. */
+function collectLines<Target extends ColumnTarget>(
   layout: SheetLayout,
   rows: readonly LedgerRow[],
-  readCell: (cell: string, target: ColumnTarget, header: string) => readonly string[],
+  targets: readonly Target[],
+  readCell: (cell: string, target: Target, header: string) => readonly string[],
 ): SourcedLine[] {
-  return rows.flatMap(({ rowNumber, cells }) =>
-    layout.columns.flatMap(({ target, header }, index) => {
-      const cell = cells[index];
-      return cell ? readCell(cell, target, header).map((text) => ({ text, rowNumber })) : [];
-    }),
-  );
+  const lines: SourcedLine[] = [];
+  for (const { rowNumber, cells } of rows) {
+    for (const target of targets) {
+      layout.columns.forEach((column, index) => {
+        const cell = cells[index];
+        if (!cell || column.target !== target) return;
+        for (const text of readCell(cell, target, column.header)) lines.push({ text, rowNumber });
+      });
+    }
+  }
+  return lines;
 }
 
 /** The workbook's second sheet has the exact lines, unless the first sheet's cell was edited. */
@@ -38,8 +45,7 @@ export function readExportedLines(
   { rows, labelNo }: RowGroup,
 ): SourcedLine[] {
   const sheetLines = sheet.lineTextsByLabelNo?.get(labelNo ?? '') ?? [];
-  return collectLines(layout, rows, (cell, target) => {
-    if (target !== 'inventory') return [];
+  return collectLines(layout, rows, ['inventory'], (cell) => {
     const lines =
       formatInventoryCell(sheetLines) === cell ? sheetLines : cell.split(LINE_SEPARATOR);
     return lines.map((line) => line.trim()).filter(Boolean);
@@ -54,10 +60,10 @@ export function readLedgerLines(
 ): SourcedLine[] {
   const titles = rows.flatMap(({ cells }) => splitCellLines(getCell(layout, cells, 'title')));
   const hasSeveralTitles = new Set(titles).size > 1;
-  return collectLines(layout, rows, (cell, target) => {
+  const targets = ['title', 'docType', 'propertyName', 'inventory'] as const;
+  return collectLines(layout, rows, targets, (cell, target) => {
     if (target === 'inventory') return splitCellLines(removePlaceholder(cell));
     if (target === 'title') return hasSeveralTitles ? splitCellLines(cell) : [];
-    if (target !== 'docType' && target !== 'propertyName') return [];
     const text = splitCellLines(cell).join(' ');
     return text === values[target] ? [] : [text];
   });
@@ -65,9 +71,8 @@ export function readLedgerLines(
 
 /** The old numbers and the kept columns, each after its header: `箱番号: A-12`. */
 export function readLabelledLines(layout: SheetLayout, { rows }: RowGroup): SourcedLine[] {
-  return collectLines(layout, rows, (cell, target, header) => {
-    const isOldNumber = (target === 'labelNo' || target === 'oldNumber') && !readLabelNo(cell);
-    if (!isOldNumber && target !== 'note') return [];
+  return collectLines(layout, rows, ['labelNo', 'oldNumber', 'note'], (cell, target, header) => {
+    if (target !== 'note' && readLabelNo(cell)) return [];
     const lines = splitCellLines(removePlaceholder(cell));
     return header ? lines.map((line) => `${header}: ${line}`) : lines;
   });

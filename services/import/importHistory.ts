@@ -62,10 +62,9 @@ export function listImports(executor: SqlExecutor): Promise<ImportSummary[]> {
   );
 }
 
-// The unary plus keeps the planner on the id index instead of the one that starts with `deleted`.
 const LIVE_IMPORTED_CONTAINERS = `
   imported_containers JOIN containers ON containers.id = containerId
-  WHERE importId = ? AND +deleted = 0`;
+  WHERE importId = ? AND deleted = 0`;
 
 export async function listImportLabelNos(
   executor: SqlExecutor,

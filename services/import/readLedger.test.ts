@@ -180,10 +180,16 @@ describe('dates', () => {
     ['年度', '2018', '2018-04-01', '2019-03-31'],
     ['年度', 'H30～R2', '2018-04-01', '2021-03-31'],
     ['年度', '2018-2019', '2018-04-01', '2020-03-31'],
+    ['年度', 'H25～27', '2013-04-01', '2016-03-31'],
+    ['年度', 'H25～27年度', '2013-04-01', '2016-03-31'],
+    ['年度', '2019・2020', '2019-04-01', '2021-03-31'],
+    ['年度', 'H31/R1', '2019-04-01', '2020-03-31'],
+    ['年度', '2018/4', '2018-04-01', '2018-04-30'],
     ['年度', '令和元', '2019-04-01', '2020-03-31'],
     ['対象期間', '2018', '2018-01-01', '2018-12-31'],
     ['対象期間（和暦）', 'H30.4.1', '2018-04-01', '2018-04-01'],
     ['対象期間', '不明', null, null],
+    ['終了日', '継続中', null, null],
     ['開始日', '2018/4/1', '2018-04-01', null],
   ])('reads %s %s', async (header, cell, yearFrom, yearTo) => {
     expect(await readEntry(`件名,保管場所,${header}\n契約,倉庫,${cell}`)).toMatchObject({
@@ -217,6 +223,29 @@ describe('row errors', () => {
 });
 
 describe('mapping', () => {
+  it.each([
+    ['備考2', 'inventory'],
+    ['内容・備考', 'inventory'],
+    ['物件名／部屋番号', 'propertyName'],
+    ['保存期間・廃棄日', 'ignored'],
+  ])('maps the header %s to %s', (header, expectedTarget) => {
+    const { layout } = openLedger(`件名,保管場所,${header}\n契約,倉庫,a`);
+
+    expect(layout.columns[2]?.target).toBe(expectedTarget);
+  });
+
+  it('lists a document name before its remark, whatever the column order', async () => {
+    const { lineTexts } = await readEntry('備考,件名,箱番号,保管場所\n写し,a,1,倉庫\n,b,1,倉庫');
+
+    expect(lineTexts).toEqual(['a', '写し', 'b', '箱番号: 1']);
+  });
+
+  it.each(['同　上', '上に同じ', '々'])('reads %s as a ditto mark', async (mark) => {
+    const entries = await readEntries(`件名,保管場所\na,倉庫\nb,${mark}`);
+
+    expect(entries[1]?.values.site).toBe('倉庫');
+  });
+
   it('reads a two-row header with an empty row inside', async () => {
     const { values } = await readEntry('件名,保管場所,\n,,\n,倉庫,棚\n契約,本社,3');
 

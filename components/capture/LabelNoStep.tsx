@@ -42,23 +42,17 @@ export function LabelNoStep({
   const typedHint = labelNo && labelNo !== labelNoText ? labelNo : undefined;
   const isPrefilled = labelNoText === prefilledLabelNo;
   const ownerId = refusal?.ownerId;
+  const printedOffer = unusedPrintedLabelNo === labelNo ? null : unusedPrintedLabelNo;
+  const nextOffer = refusal && prefilledLabelNo !== printedOffer ? prefilledLabelNo : null;
 
-  function renderOffer(
-    offeredLabelNo: string | null | undefined,
-    messageKey: 'usePrinted' | 'useNext',
-  ): ReactNode {
-    if (!offeredLabelNo || offeredLabelNo === labelNo) return null;
-    return (
-      <ChipRow isWrapping>
-        <Chip
-          isActive
-          icon="pricetag"
-          label={t(`capture.labelNo.${messageKey}`, { labelNo: offeredLabelNo })}
-          onPress={() => setLabelNoText(offeredLabelNo)}
-        />
-      </ChipRow>
-    );
-  }
+  const renderOffer = (offeredLabelNo: string, messageKey: 'usePrinted' | 'useNext'): ReactNode => (
+    <Chip
+      isActive
+      icon="pricetag"
+      label={t(`capture.labelNo.${messageKey}`, { labelNo: offeredLabelNo })}
+      onPress={() => setLabelNoText(offeredLabelNo)}
+    />
+  );
 
   return (
     <ScreenScroll>
@@ -74,18 +68,19 @@ export function LabelNoStep({
         onChangeText={setLabelNoText}
         onSubmitEditing={() => onSubmit()}
       />
-      {ownerId && (
-        <Button
-          variant="text"
-          icon="cube-outline"
-          label={t('capture.labelNo.openOwner')}
-          onPress={() => onOpenRecord(ownerId)}
-        />
+      {(printedOffer || nextOffer || ownerId) && (
+        <ChipRow isWrapping>
+          {printedOffer && renderOffer(printedOffer, 'usePrinted')}
+          {nextOffer && renderOffer(nextOffer, 'useNext')}
+          {ownerId && (
+            <Chip
+              icon="cube-outline"
+              label={t('capture.labelNo.openOwner')}
+              onPress={() => onOpenRecord(ownerId)}
+            />
+          )}
+        </ChipRow>
       )}
-      {renderOffer(unusedPrintedLabelNo, 'usePrinted')}
-      {refusal &&
-        prefilledLabelNo !== unusedPrintedLabelNo &&
-        renderOffer(prefilledLabelNo, 'useNext')}
       <Button
         isLarge
         variant="outline"

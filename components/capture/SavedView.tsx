@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PAPER_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { Container } from '@/domain/containers/container';
 import { useContainer } from '@/hooks/record/useContainer';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { ContainerRow } from '../containers/ContainerRow';
 import { AppText } from '../ui/AppText';
@@ -24,8 +25,7 @@ export function SavedView({ savedContainer, onNext, onOpenRecord }: SavedViewPro
   // A read that ends after Save can still fill in the heading.
   const container = useContainer(savedContainer.id).data?.container ?? savedContainer;
   const isUndecided = container.status === 'undecided';
-  const announcement = t('capture.saved.toast', { labelNo: savedContainer.labelNo });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(t('capture.saved.toast', { labelNo: savedContainer.labelNo }));
   useEffect(() => {
     if (container.deleted) onNext();
   }, [container.deleted, onNext]);

@@ -6,9 +6,11 @@ import { CAMERA_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useReadFeedback } from '@/hooks/photos/useReadFeedback';
 import { useShutter } from '@/hooks/photos/useShutter';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { CameraHandle } from '@/services/appServices';
 import type { Photo } from '@/services/photos/photoQueries';
 
+import type { CameraFeedback } from '../camera/CameraGuide';
 import { CameraViewport } from '../camera/CameraViewport';
 import { DarkOverlay } from '../camera/DarkOverlay';
 import { Button } from '../ui/Button';
@@ -23,7 +25,10 @@ interface PhotoCameraProps {
   onClose: () => void;
 }
 
-/** A full screen, because iOS crops the picture to the preview and a page needs a tall one. */
+/**
+ * A full screen, because iOS crops the picture to the preview and a page needs a tall one. Leaving
+ * loses a picture that is being taken, so only Close, the exit from a hung camera, works then.
+ */
 export function PhotoCamera({
   containerId,
   photos,
@@ -39,7 +44,11 @@ export function PhotoCamera({
   const readFeedback = useReadFeedback(
     lastPhoto && !earlierPhotoIds.has(lastPhoto.id) ? lastPhoto : undefined,
   );
+  const feedback: CameraFeedback | null = shutter.isStorageFull
+    ? { tone: 'error', message: t('capture.photos.notSavedStorageFull') }
+    : readFeedback;
   const isShutterDisabled = !isReady || shutter.isRunning;
+  useAnnouncement(feedback?.message);
 
   return (
     <DarkOverlay
@@ -53,11 +62,7 @@ export function PhotoCamera({
       <CameraViewport
         subject="page"
         hint={t('capture.photos.hint')}
-        feedback={
-          shutter.isStorageFull
-            ? { tone: 'error', message: t('capture.photos.notSavedStorageFull') }
-            : readFeedback
-        }
+        feedback={feedback}
         cameraRef={cameraRef}
         onReady={() => setIsReady(true)}
         style={styles.viewport}
@@ -68,7 +73,9 @@ export function PhotoCamera({
             <PhotoThumbnail
               photo={lastPhoto}
               index={photos.length - 1}
-              onPress={() => onSelect(photos.length - 1)}
+              onPress={() => {
+                if (!shutter.isRunning) onSelect(photos.length - 1);
+              }}
             />
           )}
         </View>
@@ -82,7 +89,6 @@ export function PhotoCamera({
           <View style={styles.disc} />
         </Pressable>
         <View style={styles.side}>
-          {/* Closing releases the camera, which would lose a picture that is being taken. */}
           <Button
             variant={lastPhoto ? 'primary' : 'text'}
             label={t('common.done')}

@@ -37,6 +37,7 @@ export function ValueTile(props: ValueTileProps): ReactNode {
       <Pressable
         role={onPress && 'button'}
         aria-label={`${label}: ${valueText}`}
+        accessibilityHint={[detail, isManual && t('common.manual')].filter(Boolean).join(', ')}
         disabled={!onPress}
         onPress={() => onPress?.()}
         style={({ pressed }) => [styles.content, pressed && styles.pressed]}

@@ -36,7 +36,7 @@ export interface DraftRecord {
   lines: NewInventoryLine[];
 }
 
-export interface DraftOutcome {
+interface DraftOutcome {
   labelNo: string;
   /** `null` saves a confirmed record. */
   undecidedReason: UndecidedReason | null;

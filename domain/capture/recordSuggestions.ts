@@ -9,7 +9,7 @@ import { DETAIL_TEXT_FIELDS, type DetailValues, formatDetailTexts } from './deta
 import { selectLiveLines } from './draftLines';
 import { selectNewLineTexts } from './photoSuggestions';
 
-export interface LineSources {
+interface LineSources {
   /** The record's lines, deleted ones included. */
   storedLines: readonly InventoryLine[];
   /** Suggested texts that the user has deleted or rewritten on this device. */
@@ -19,7 +19,7 @@ export interface LineSources {
   suggestedTexts: readonly string[];
 }
 
-export interface LinePlan {
+interface LinePlan {
   newTexts: string[];
   /** Suggested lines whose document a new photo shows more fully. */
   refinements: { line: InventoryLine; text: string }[];

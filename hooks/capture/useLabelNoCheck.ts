@@ -7,9 +7,10 @@ import { formatLocation } from '@/domain/containers/location';
 import { formatTitle } from '@/locales/formatMessages';
 import { getLabelNoStatus } from '@/services/capture/captureLabelNos';
 import { LabelNoInUseError } from '@/services/containers/containerErrors';
-import { requestConfirmation, showDialog } from '@/stores/dialogStore';
+import { showDialog } from '@/stores/dialogStore';
 
 import { useRestoreContainer } from '../deleted/useRestoreContainer';
+import { useFarAheadConfirmation } from '../useFarAheadConfirmation';
 
 export interface LabelNoCheck {
   /**
@@ -25,6 +26,7 @@ export function useLabelNoCheck(onRestored: (containerId: string) => void): Labe
   const { t } = useTranslation();
   const { register } = useRuntime();
   const { restoreContainer, restoreSheet } = useRestoreContainer();
+  const confirmFarAhead = useFarAheadConfirmation();
   const acceptedLabelNo = useRef<string | null>(null);
 
   async function confirmReuse(container: Container): Promise<boolean> {
@@ -40,14 +42,6 @@ export function useLabelNoCheck(onRestored: (containerId: string) => void): Labe
     return choice === 'reuse';
   }
 
-  function confirmGap(labelNo: string, nextLabelNo: string): Promise<boolean> {
-    return requestConfirmation({
-      title: t('capture.labelNo.farAheadTitle', { labelNo }),
-      message: t('capture.labelNo.farAheadMessage', { nextLabelNo }),
-      confirmLabel: t('capture.labelNo.farAheadConfirm'),
-    });
-  }
-
   async function checkLabelNo(labelNo: string): Promise<boolean> {
     const status = await getLabelNoStatus(register, labelNo);
     if (status.kind === 'inUse') throw new LabelNoInUseError(status.container);
@@ -55,7 +49,7 @@ export function useLabelNoCheck(onRestored: (containerId: string) => void): Labe
 
     const isAccepted = await (status.kind === 'deleted'
       ? confirmReuse(status.container)
-      : confirmGap(labelNo, status.nextLabelNo));
+      : confirmFarAhead(labelNo, status.nextLabelNo));
     if (isAccepted) acceptedLabelNo.current = labelNo;
     return isAccepted;
   }

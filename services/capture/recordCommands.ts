@@ -13,7 +13,7 @@ import { listInventoryLines } from '../containers/containerQueries';
 import { appendInventoryLines } from '../containers/inventoryCommands';
 import type { RegisterTransaction } from '../register/registerTypes';
 
-export interface Confirmation extends Pick<PhotoSuggestions, 'values' | 'lineTexts'> {
+interface Confirmation extends Pick<PhotoSuggestions, 'values' | 'lineTexts'> {
   /** The values that the user typed or chose. They win over the suggested `values`. */
   manualValues: Partial<DetailValues>;
 }

@@ -1,7 +1,7 @@
 import { insertRows, JSON_LIST } from '../database/bulkStatements';
 import type { SqlExecutor } from '../database/sqlTypes';
 
-export type ReadState = 'unread' | 'read' | 'failed';
+type ReadState = 'unread' | 'read' | 'failed';
 
 export interface Photo {
   id: string;

@@ -58,6 +58,11 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await capture('edit-heading');
   await tap(t('common.save'));
 
+  await tapTile(t('common.fields.propertyName'));
+  await getField(t('common.fields.propertyName')).fill('ザ・パークレジデンス横浜みなとみらい東棟');
+  await tap(t('common.save'));
+  await capture('long-values');
+
   await tapTile(t('common.fields.dateSpan'));
   await getField(t('common.fields.yearFrom')).fill('H30.4.1');
   await capture('edit-period');

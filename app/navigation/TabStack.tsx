@@ -24,28 +24,29 @@ import type { StackParams, TabParams } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams & TabParams>();
 
+/** With `getComponent` and inline requires, a screen's modules are evaluated when it first opens. */
 export function TabStack({ initialRouteName }: { initialRouteName: keyof StackParams }): ReactNode {
   return (
     <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="Capture" component={CaptureScreen} />
-      <Stack.Screen name="Review" component={ReviewScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
-      <Stack.Screen name="CaptureLabel" component={CaptureLabelScreen} />
-      <Stack.Screen name="Locations" component={LocationsScreen} />
-      <Stack.Screen name="Site" component={SiteScreen} />
-      <Stack.Screen name="Shelf" component={ShelfScreen} />
-      <Stack.Screen name="BulkMove" component={BulkMoveScreen} />
-      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-      <Stack.Screen name="Stocktakes" component={StocktakesScreen} />
-      <Stack.Screen name="Stocktake" component={StocktakeScreen} />
-      <Stack.Screen name="PrintLabels" component={PrintLabelsScreen} />
-      <Stack.Screen name="Export" component={ExportScreen} />
-      <Stack.Screen name="Import" component={ImportScreen} />
-      <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="Server" component={ServerScreen} />
-      <Stack.Screen name="FailedChanges" component={FailedChangesScreen} />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="Capture" getComponent={() => CaptureScreen} />
+      <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="RecordDetail" getComponent={() => RecordDetailScreen} />
+      <Stack.Screen name="CaptureLabel" getComponent={() => CaptureLabelScreen} />
+      <Stack.Screen name="Locations" getComponent={() => LocationsScreen} />
+      <Stack.Screen name="Site" getComponent={() => SiteScreen} />
+      <Stack.Screen name="Shelf" getComponent={() => ShelfScreen} />
+      <Stack.Screen name="BulkMove" getComponent={() => BulkMoveScreen} />
+      <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+      <Stack.Screen name="Stocktakes" getComponent={() => StocktakesScreen} />
+      <Stack.Screen name="Stocktake" getComponent={() => StocktakeScreen} />
+      <Stack.Screen name="PrintLabels" getComponent={() => PrintLabelsScreen} />
+      <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+      <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+      <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+      <Stack.Screen name="Server" getComponent={() => ServerScreen} />
+      <Stack.Screen name="FailedChanges" getComponent={() => FailedChangesScreen} />
     </Stack.Navigator>
   );
 }

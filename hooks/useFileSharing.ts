@@ -12,7 +12,7 @@ import { showToast } from '@/stores/toasts';
 
 import { useLongWork } from './useLongWork';
 
-export interface FileRequest {
+interface FileRequest {
   /** The file is named `<baseName>-<local date>.<extension>`. */
   baseName: string;
   extension: string;

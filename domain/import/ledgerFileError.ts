@@ -2,7 +2,7 @@ export const MAX_FILE_MEGABYTES = 30;
 export const MAX_CONTAINER_COUNT = 50_000;
 export const MAX_COLUMN_COUNT = 256;
 
-export type LedgerFileCause =
+type LedgerFileCause =
   | 'fileTooLarge'
   | 'tableTooLarge'
   | 'tooManyContainers'

@@ -6,8 +6,9 @@ import { isSameText } from './compareEntry';
 import { getNumberKey, normalizeKeyText } from './importKey';
 import type { LedgerEntry } from './ledgerTypes';
 
-/** The fields that tell apart containers with one heading at one site. */
-const DETAIL_FIELDS = [
+const DESCRIPTION_FIELDS = [
+  'title',
+  'site',
   'shelf',
   'position',
   'propertyName',
@@ -19,7 +20,7 @@ const DETAIL_FIELDS = [
 /** Keeps matching linear when thousands of records share a key. */
 const MAX_CANDIDATE_COUNT = 100;
 
-type Description = Pick<Container, 'title' | 'site' | (typeof DETAIL_FIELDS)[number]>;
+type Description = Pick<Container, (typeof DESCRIPTION_FIELDS)[number]>;
 
 export type RecordIdentity = Description &
   Pick<Container, 'id' | 'labelNo' | 'importKey' | 'deleted'>;
@@ -54,17 +55,30 @@ function isCompatible(left: string | null, right: string | null): boolean {
   return !left || !right || isSameText(left, right);
 }
 
-const SAME_DESCRIPTION: MatchRule = {
+const COMPATIBLE_DESCRIPTION: MatchRule = {
   getKey: ({ description: { title, site } }) =>
     title ? `${normalizeKeyText(title)}\n${normalizeKeyText(site)}` : null,
   isMatch: (entry, record) =>
     isCompatible(entry.number, record.number) &&
-    DETAIL_FIELDS.every((field) =>
+    DESCRIPTION_FIELDS.every((field) =>
       isCompatible(entry.description[field], record.description[field]),
     ),
 };
 
-const LIVE_RULES = [SAME_NUMBER_AND_LOCATION, SAME_NUMBER_AND_TITLE, SAME_NUMBER, SAME_DESCRIPTION];
+/** Runs first, so that a row with an empty field does not take another row's record. */
+const SAME_DESCRIPTION: MatchRule = {
+  getKey: ({ description }) =>
+    description.title ? DESCRIPTION_FIELDS.map((field) => description[field]).join('\n') : null,
+  isMatch: COMPATIBLE_DESCRIPTION.isMatch,
+};
+
+const LIVE_RULES = [
+  SAME_NUMBER_AND_LOCATION,
+  SAME_NUMBER_AND_TITLE,
+  SAME_NUMBER,
+  SAME_DESCRIPTION,
+  COMPATIBLE_DESCRIPTION,
+];
 /** The old number alone is not enough, so that another ledger does not inherit the label. */
 const DELETED_RULES = LIVE_RULES.filter((rule) => rule !== SAME_NUMBER);
 

@@ -28,13 +28,13 @@ export interface ImportPreview extends Ledger {
   isRegisterCurrent: boolean;
 }
 
-export type ImportState =
+type ImportState =
   | { step: 'file' }
   | { step: 'columns'; ledger: OpenLedger }
   | { step: 'preview'; ledger: OpenLedger; preview: ImportPreview }
   | { step: 'result'; ledger: OpenLedger; preview: ImportPreview; importId: string | null };
 
-export type ImportActivity = 'reading' | 'syncing' | 'checking' | 'importing';
+type ImportActivity = 'reading' | 'syncing' | 'checking' | 'importing';
 
 export interface ImportFlow {
   state: ImportState;

@@ -5,7 +5,7 @@ import type { PlannedEntry } from '@/services/import/planImport';
 
 export const PREVIEW_TABS = ['new', 'present', 'rejected'] as const;
 
-export type PreviewTab = (typeof PREVIEW_TABS)[number];
+type PreviewTab = (typeof PREVIEW_TABS)[number];
 
 export interface PreviewSelection {
   tab: PreviewTab;

@@ -26,7 +26,7 @@ export const importing: JapaneseMessages<typeof english> = {
     noLabels: '対象の箱はすべて削除されています。',
   },
   columns: {
-    hint: '列をタップすると、取り込み先を変更できます。',
+    hint: 'タップして取り込み先を変更できます。',
     sheet: 'シート',
     headerRow: '見出しの行',
     noHeader: 'なし',

@@ -14,7 +14,7 @@ import type { AppendChunk } from '../files/sharedFiles';
 /** The fastest level. The XML is so repetitive that higher levels gain little. */
 const COMPRESSION_LEVEL = 1;
 
-export interface WorkbookWriter {
+interface WorkbookWriter {
   appendRows(sheet: SheetDefinition, rows: readonly (readonly string[])[]): Promise<void>;
   finish(): Promise<void>;
 }

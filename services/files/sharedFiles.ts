@@ -19,6 +19,16 @@ export function createDatedFileName(
   return `${baseName}-${date}.${extension}`;
 }
 
+/** Never rejects. An incomplete file can hold the last free storage, which the register needs. */
+async function truncateFile(temporaryFiles: TemporaryFiles, fileName: string): Promise<void> {
+  try {
+    const writer = await temporaryFiles.createFile(fileName);
+    await writer.close();
+  } catch {
+    // Ignored: the caller reports the first error, and the file expires like any other.
+  }
+}
+
 /** Resolves to the URI of a file that holds the chunks that `writeContent` appends. */
 export async function writeTemporaryFile(
   temporaryFiles: TemporaryFiles,
@@ -27,12 +37,13 @@ export async function writeTemporaryFile(
 ): Promise<string> {
   const encoder = new TextEncoder();
   const writer = await temporaryFiles.createFile(fileName);
+  const append: AppendChunk = (chunk) =>
+    writer.append(typeof chunk === 'string' ? encoder.encode(chunk) : chunk);
   try {
-    await writeContent((chunk) =>
-      writer.append(typeof chunk === 'string' ? encoder.encode(chunk) : chunk),
-    );
-  } finally {
-    await writer.close();
+    await writeContent(append).finally(() => writer.close());
+  } catch (error) {
+    await truncateFile(temporaryFiles, fileName);
+    throw error;
   }
   return writer.uri;
 }

@@ -211,6 +211,12 @@ describe('importing a ledger without numbers again', () => {
     expect(await importFile(register, editedLedger)).toBeNull();
   });
 
+  it('does not take an edited row for a new one that leaves a field empty', async () => {
+    const editedLedger = LEDGER.replace('請求書', '請求書,倉庫,1,,\n$&').replace('原本', '綴');
+
+    expect(await listOutcomes(editedLedger)).toEqual(['new', 'present', 'different']);
+  });
+
   it('adds only the new row beside an edited one', async () => {
     const editedLedger = LEDGER.replace('請求書', '請求書,倉庫,1,2020,\n$&').replace('原本', '綴');
 

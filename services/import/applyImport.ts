@@ -21,7 +21,7 @@ const PAGE_SIZE = 100;
 /** The share of the progress bar for comparing the file with the register. */
 const PLANNING_FRACTION = 0.1;
 
-export interface ImportRequest {
+interface ImportRequest {
   fileName: string;
   entries: readonly LedgerEntry[];
   /** The `importKey`s of entries that differ from their record, and are added beside it. */

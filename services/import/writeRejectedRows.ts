@@ -11,7 +11,7 @@ const PAGE_SIZE = 500;
 const COLUMN_WIDTH = 18;
 const ERROR_COLUMN_WIDTH = 70;
 
-export interface RejectedRowsRequest {
+interface RejectedRowsRequest {
   layout: SheetLayout;
   entries: readonly LedgerEntry[];
   /** One of the bookkeeping headers, so that importing the corrected file ignores the column. */

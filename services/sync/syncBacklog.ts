@@ -1,20 +1,31 @@
 import isEqual from 'fast-deep-equal';
 
-import { ENTITY_TYPES, type EntityBatch } from '@/domain/sync/entities';
+import { ENTITY_TYPES, type EntityBatch, type EntityType } from '@/domain/sync/entities';
 
 import { JSON_LIST, queryCount } from '../database/bulkStatements';
 import type { SqlExecutor } from '../database/sqlTypes';
 import { findEntitiesByIds, getTableName, selectEntities } from '../register/entityTables';
 import { insertSyncOps, type OpStamp } from './queueSyncOps';
 
-const PAGE_ROWIDS = `(
-  SELECT entityRowid FROM sync_backlog WHERE entityType = ? ORDER BY entityRowid LIMIT ?)`;
+const PAGE_IDS =
+  '(SELECT entityId FROM sync_backlog WHERE entityType = ? ORDER BY entityId LIMIT ?)';
+
+function removeFromBacklog(
+  transaction: SqlExecutor,
+  entityType: EntityType,
+  entities: readonly { id: string }[],
+): Promise<void> {
+  return transaction.run(
+    `DELETE FROM sync_backlog WHERE entityType = ? AND entityId IN ${JSON_LIST}`,
+    [entityType, JSON.stringify(entities.map((entity) => entity.id))],
+  );
+}
 
 /** Marks every entity, tombstones too, as one that the server may lack. */
 export async function fillBacklog(transaction: SqlExecutor): Promise<void> {
   for (const entityType of ENTITY_TYPES) {
     await transaction.run(
-      `INSERT INTO sync_backlog SELECT ?, rowid FROM ${getTableName(entityType)} ORDER BY rowid`,
+      `INSERT INTO sync_backlog SELECT ?, id FROM ${getTableName(entityType)} ORDER BY id`,
       [entityType],
     );
   }
@@ -32,14 +43,10 @@ export async function removePulledFromBacklog(
     const pulledById = new Map(pulledBatch[entityType].map((entity) => [entity.id, entity]));
     if (pulledById.size === 0) continue;
     const storedEntities = await findEntitiesByIds(transaction, entityType, [...pulledById.keys()]);
-    const equalIds = storedEntities
-      .filter((entity) => isEqual(entity, pulledById.get(entity.id)))
-      .map((entity) => entity.id);
-    await transaction.run(
-      `DELETE FROM sync_backlog WHERE entityType = ? AND entityRowid IN (
-         SELECT rowid FROM ${getTableName(entityType)} WHERE id IN ${JSON_LIST})`,
-      [entityType, JSON.stringify(equalIds)],
+    const equalEntities = storedEntities.filter((entity) =>
+      isEqual(entity, pulledById.get(entity.id)),
     );
+    await removeFromBacklog(transaction, entityType, equalEntities);
   }
 }
 
@@ -53,15 +60,12 @@ export async function queueBacklogPage(
     const entities = await selectEntities(
       transaction,
       entityType,
-      `WHERE rowid IN ${PAGE_ROWIDS} ORDER BY rowid`,
+      `WHERE id IN ${PAGE_IDS} ORDER BY id`,
       [entityType, pageSize],
     );
     if (entities.length === 0) continue;
     await insertSyncOps(transaction, { [entityType]: entities }, stamp);
-    await transaction.run(
-      `DELETE FROM sync_backlog WHERE entityType = ? AND entityRowid IN ${PAGE_ROWIDS}`,
-      [entityType, entityType, pageSize],
-    );
+    await removeFromBacklog(transaction, entityType, entities);
     return true;
   }
   return false;

@@ -27,12 +27,12 @@ export const CREATE_SYNC_TABLES = `
   CREATE INDEX sync_ops_failed_by_kind ON sync_ops (isRejected) WHERE state = 'failed';
   CREATE INDEX sync_ops_failed_by_entity ON sync_ops (entityId) WHERE state = 'failed';
 
-  -- Entities from before the connection that have no op yet. Entity rows are never removed,
-  -- so a rowid identifies one, and its order keeps a container's lines together.
+  -- Entities from before the connection that have no op yet. Ids are ordered by time,
+  -- which keeps a container's lines together.
   CREATE TABLE sync_backlog (
     entityType TEXT NOT NULL,
-    entityRowid INTEGER NOT NULL,
-    PRIMARY KEY (entityType, entityRowid)
+    entityId TEXT NOT NULL,
+    PRIMARY KEY (entityType, entityId)
   ) STRICT, WITHOUT ROWID;
 
   CREATE TRIGGER sync_ops_count_insert AFTER INSERT ON sync_ops

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
-import { getServerOrigin, serverUrlSchema } from '@/domain/sync/serverSettings';
+import { serverUrlSchema } from '@/domain/sync/serverSettings';
+import { isKeyFailure } from '@/domain/sync/syncFailure';
 import type { ServerForm } from '@/hooks/sync/useServerForm';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 
@@ -17,12 +18,7 @@ export function ServerFields({ form }: { form: ServerForm }): ReactNode {
   const typedUrl = serverUrlSchema.safeParse(
     useWatch({ control: form.control, name: 'serverUrl' }),
   );
-  const hasStoredKey =
-    serverUrl !== null &&
-    failure !== 'keyMissing' &&
-    failure !== 'keyRefused' &&
-    typedUrl.success &&
-    getServerOrigin(typedUrl.data) === getServerOrigin(serverUrl);
+  const hasStoredKey = typedUrl.data === serverUrl && !isKeyFailure(failure);
 
   return (
     <>
@@ -35,7 +31,7 @@ export function ServerFields({ form }: { form: ServerForm }): ReactNode {
         autoCapitalize="none"
         returnKeyType="next"
         submitBehavior="submit"
-        onChangeText={form.clearCheckResult}
+        onChangeText={form.discardCheck}
         onSubmitEditing={form.focusAccessKey}
       />
       <FormTextField
@@ -48,7 +44,7 @@ export function ServerFields({ form }: { form: ServerForm }): ReactNode {
         autoCapitalize="none"
         autoComplete="off"
         returnKeyType="go"
-        onChangeText={form.clearCheckResult}
+        onChangeText={form.discardCheck}
         onSubmitEditing={() => void form.connect.run()}
         trailing={
           <IconButton

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { BAR_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/contexts/ThemeContext';
-import { getSyncState } from '@/domain/sync/syncStatus';
+import { getSyncState, getUnsentCount } from '@/domain/sync/syncStatus';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 
 import { SYNC_STATE_STYLES } from './syncStateStyles';
@@ -22,7 +22,7 @@ export function SyncIndicator({ onPress }: { onPress: () => void }): ReactNode {
 
   const state = getSyncState(status);
   const { icon, tone } = SYNC_STATE_STYLES[state];
-  const unsentCount = status.pendingCount + status.failedCount;
+  const unsentCount = getUnsentCount(status);
   const stateLabel = t('sync.indicatorLabel', { state: t(`sync.states.${state}`) });
   const countLabel = t('sync.changeCount', { count: unsentCount });
 

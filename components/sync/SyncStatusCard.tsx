@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/layout';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { getServerHost } from '@/domain/sync/serverSettings';
+import { isKeyFailure } from '@/domain/sync/syncFailure';
 import { getSyncState, type SyncStatus } from '@/domain/sync/syncStatus';
 import { useResumeSync } from '@/hooks/sync/useServerConnection';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
@@ -52,7 +53,7 @@ function StatusAction({ serverUrl, onEnterKey }: SyncStatusCardProps): ReactNode
   const { failure, isSyncing } = useSyncStatus();
   const resumeSync = useResumeSync(serverUrl, onEnterKey);
 
-  if (failure === 'keyRefused' || failure === 'keyMissing') {
+  if (isKeyFailure(failure)) {
     return (
       <>
         <Button icon="key-outline" label={t('sync.enterKey')} onPress={onEnterKey} />

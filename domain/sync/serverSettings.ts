@@ -39,10 +39,6 @@ export const serverSettingsSchema = z.object({
 
 export type ServerSettings = z.infer<typeof serverSettingsSchema>;
 
-export function getServerOrigin(serverUrl: string): string {
-  return new URL(serverUrl).origin;
-}
-
 export function getServerHost(serverUrl: string): string {
   return new URL(serverUrl).host;
 }

@@ -4,6 +4,7 @@ const TRANSPORT_FAILURES = [
   'unreachable',
   'htmlReply',
   'invalidReply',
+  'appOutdated',
   'redirect',
   'notFound',
   'requestTooLarge',
@@ -43,4 +44,8 @@ export function isTransportFailure(failure: string | null): failure is Transport
 
 export function isBlockingFailure(failure: string | null): failure is BlockingFailure {
   return BLOCKING_FAILURES.some((candidate) => candidate === failure);
+}
+
+export function isKeyFailure(failure: SyncFailure | null): boolean {
+  return failure === 'keyRefused' || failure === 'keyMissing';
 }

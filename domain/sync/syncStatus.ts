@@ -31,6 +31,10 @@ export const DISCONNECTED_STATUS: SyncStatus = {
   lastSyncAt: null,
 };
 
+export function getUnsentCount({ pendingCount, failedCount }: SyncStatus): number {
+  return pendingCount + failedCount;
+}
+
 export type SyncState =
   'stopped' | 'offline' | 'syncing' | 'retrying' | 'failedOps' | 'pending' | 'synced';
 

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { getServerHost } from '@/domain/sync/serverSettings';
-import { SyncError } from '@/domain/sync/syncFailure';
+import { isKeyFailure, SyncError } from '@/domain/sync/syncFailure';
+import { getUnsentCount } from '@/domain/sync/syncStatus';
 import { type Action, useAction } from '@/hooks/useAction';
 import { type CheckedServer, checkServer } from '@/services/sync/checkServer';
 import { countUploadRecords } from '@/services/sync/syncBacklog';
@@ -14,23 +15,35 @@ export function useConnectServer(): (server: CheckedServer) => Promise<boolean> 
   const { t } = useTranslation();
   const { register, syncEngine } = useRuntime();
 
-  async function describeUpload(): Promise<string> {
+  async function confirmUpload(title: string, warning: string | null): Promise<boolean> {
     const { recordCount, deletedCount } = await countUploadRecords(register.database);
-    if (recordCount === 0) return t('sync.confirm.nothingToUpload');
-    const upload = t('sync.confirm.upload', { count: recordCount });
-    if (deletedCount === 0) return upload;
-    return `${upload}\n${t('sync.confirm.deletedIncluded', { count: deletedCount })}`;
+    const lines = [
+      recordCount > 0
+        ? t('sync.confirm.upload', { count: recordCount })
+        : t('sync.confirm.nothingToUpload'),
+      deletedCount > 0 && t('sync.confirm.deletedIncluded', { count: deletedCount }),
+      warning,
+    ];
+    return requestConfirmation({
+      title,
+      message: lines.filter(Boolean).join('\n'),
+      confirmLabel: t(recordCount > 0 ? 'sync.confirm.send' : 'sync.confirm.receive'),
+    });
+  }
+
+  function describeUnsentChanges(): string | null {
+    const status = syncEngine.statusStore.getState();
+    const count = getUnsentCount(status);
+    if (status.serverUrl === null || count === 0) return null;
+    return t('sync.confirm.unsentToOldServer', { count, host: getServerHost(status.serverUrl) });
   }
 
   return async (server) => {
     const { relation, serverUrl } = server;
     if (relation !== 'current') {
-      const isConfirmed = await requestConfirmation({
-        title: t(`sync.confirm.${relation}`, { host: getServerHost(serverUrl) }),
-        message: await describeUpload(),
-        confirmLabel: t('sync.confirm.send'),
-      });
-      if (!isConfirmed) return false;
+      const title = t(`sync.confirm.${relation}`, { host: getServerHost(serverUrl) });
+      const warning = relation === 'newServer' ? describeUnsentChanges() : null;
+      if (!(await confirmUpload(title, warning))) return false;
     }
     await syncEngine.connect(server);
     showToast({ message: t('sync.form.connected'), tone: 'success' });
@@ -51,7 +64,7 @@ export function useResumeSync(serverUrl: string, onKeyNeeded: () => void): Actio
     } catch (error) {
       if (!(error instanceof SyncError)) throw error;
       showToast({ message: t(`sync.failures.${error.failure}`), tone: 'error' });
-      if (error.failure === 'keyRefused' || error.failure === 'keyMissing') onKeyNeeded();
+      if (isKeyFailure(error.failure)) onKeyNeeded();
     }
   });
 }
@@ -61,13 +74,13 @@ export function useDisconnectServer(onDisconnected: () => void): Action<[]> {
   const { syncEngine } = useRuntime();
 
   return useAction(async () => {
-    const { serverUrl, pendingCount, failedCount } = syncEngine.statusStore.getState();
-    if (serverUrl === null) return;
-    const unsentCount = pendingCount + failedCount;
+    const status = syncEngine.statusStore.getState();
+    if (status.serverUrl === null) return;
+    const unsentCount = getUnsentCount(status);
     const unsentNote =
       unsentCount > 0 ? `\n${t('sync.confirm.unsent', { count: unsentCount })}` : '';
     const isConfirmed = await requestConfirmation({
-      title: t('sync.confirm.disconnectTitle', { host: getServerHost(serverUrl) }),
+      title: t('sync.confirm.disconnectTitle', { host: getServerHost(status.serverUrl) }),
       message: t('sync.confirm.disconnect') + unsentNote,
       confirmLabel: t('sync.form.disconnect'),
       isDestructive: true,

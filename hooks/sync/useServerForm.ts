@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -10,7 +10,7 @@ import {
   type ServerSettings,
   serverSettingsSchema,
 } from '@/domain/sync/serverSettings';
-import { SyncError, type SyncFailure } from '@/domain/sync/syncFailure';
+import { getSyncFailure, type SyncFailure } from '@/domain/sync/syncFailure';
 import { type Action, useAction } from '@/hooks/useAction';
 import { type CheckedServer, checkServer } from '@/services/sync/checkServer';
 
@@ -23,7 +23,8 @@ export interface ServerForm {
   isDirty: boolean;
   /** The outcome of the last ping, until a field changes. */
   checkResult: CheckResult | null;
-  clearCheckResult(): void;
+  /** Clears `checkResult`, and cancels a ping in flight. */
+  discardCheck(): void;
   focusAccessKey(): void;
   testConnection: Action<[]>;
   connect: Action<[]>;
@@ -36,6 +37,9 @@ export function useServerForm(serverUrl: string | null, onConnected: () => void)
   const { services, register, syncEngine } = useRuntime();
   const connectServer = useConnectServer();
   const [checkResult, setCheckResult] = useState<CheckResult | null>(null);
+  const checkControllerRef = useRef<AbortController | null>(null);
+
+  useEffect(() => () => checkControllerRef.current?.abort(), []);
 
   const form = useForm<ServerSettings, unknown, ServerSettings>({
     defaultValues: { serverUrl: serverUrl ?? '', accessKey: '' },
@@ -49,6 +53,11 @@ export function useServerForm(serverUrl: string | null, onConnected: () => void)
     },
   });
 
+  function discardCheck(): void {
+    checkControllerRef.current?.abort();
+    setCheckResult(null);
+  }
+
   function showFailure(failure: SyncFailure): void {
     if (failure !== 'keyMissing') return setCheckResult(failure);
     form.setError('accessKey', { message: t('sync.failures.keyMissing') }, { shouldFocus: true });
@@ -56,15 +65,18 @@ export function useServerForm(serverUrl: string | null, onConnected: () => void)
 
   /** Validates the fields and pings the server. `handleServer` runs when both succeed. */
   function submitSettings(handleServer: (server: CheckedServer) => unknown): Promise<unknown> {
-    setCheckResult(null);
+    discardCheck();
+    checkControllerRef.current = new AbortController();
+    const { signal } = checkControllerRef.current;
     return form.handleSubmit(async (settings) => {
       Keyboard.dismiss();
-      try {
-        await handleServer(await checkServer(services, register.database, settings));
-      } catch (error) {
-        if (!(error instanceof SyncError)) throw error;
-        showFailure(error.failure);
-      }
+      const server = await checkServer(services, register.database, settings, signal).catch(
+        (error: unknown) => {
+          // After an abort the user has edited or left the form, so the outcome is obsolete.
+          if (!signal.aborted) showFailure(getSyncFailure(error));
+        },
+      );
+      if (server) await handleServer(server);
     })();
   }
 
@@ -72,7 +84,7 @@ export function useServerForm(serverUrl: string | null, onConnected: () => void)
     control: form.control,
     isDirty: form.formState.isDirty,
     checkResult,
-    clearCheckResult: () => setCheckResult(null),
+    discardCheck,
     focusAccessKey: () => form.setFocus('accessKey'),
     testConnection: useAction(() =>
       submitSettings((server) => {

@@ -37,6 +37,7 @@ export const sync = {
     htmlReply:
       'A web page answered instead of the server. Sign in to the Wi-Fi, or check the address.',
     invalidReply: 'The server sent an answer that Tanafuda cannot read.',
+    appOutdated: 'The server has data from a newer version of Tanafuda. Update this app.',
     redirect:
       'This address forwards to another one. Sign in to the Wi-Fi, or enter the final address.',
     notFound: 'There is no Tanafuda server at this address.',
@@ -84,7 +85,10 @@ export const sync = {
     deletedIncluded_one: 'That includes {{count, number}} deleted record.',
     deletedIncluded_other: 'That includes {{count, number}} deleted records.',
     nothingToUpload: 'This phone has no records to send. It will receive those on the server.',
+    unsentToOldServer_one: '{{count, number}} change will not reach {{host}}.',
+    unsentToOldServer_other: '{{count, number}} changes will not reach {{host}}.',
     send: 'Send and sync',
+    receive: 'Start syncing',
     disconnectTitle: 'Disconnect from {{host}}?',
     disconnect: 'All records stay on this phone. The access key is removed.',
     unsent_one: '{{count, number}} change has not been sent. It is sent if you connect again.',

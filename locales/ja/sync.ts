@@ -32,12 +32,13 @@ export const sync: JapaneseMessages<typeof english> = {
   failures: {
     keyRefused: 'アクセスキーが拒否されました',
     keyMissing: 'このサーバーのアクセスキーを入力してください。',
-    databaseChanged: 'サーバーのデータが復元または入れ替えられました。',
+    databaseChanged: 'サーバーのデータが復元されたか、入れ替わっています。',
     offline: 'この端末はネットワークに接続されていません。',
     timeout: 'サーバーから15秒以内に応答がありませんでした。',
     unreachable: 'サーバーに接続できません。URLとネットワークを確認してください。',
     htmlReply: 'サーバーではなくWebページが応答しました。Wi-FiのログインやURLを確認してください。',
     invalidReply: 'サーバーの応答を読み取れませんでした。',
+    appOutdated: 'サーバーに新しいバージョンのデータがあります。アプリを更新してください。',
     redirect:
       'このURLは別の場所に転送されます。Wi-Fiにログインするか、転送先のURLを入力してください。',
     notFound: 'このURLにTanafudaのサーバーが見つかりません。',
@@ -49,7 +50,7 @@ export const sync: JapaneseMessages<typeof english> = {
     localStorage: 'この端末のデータを読み書きできませんでした。空き容量を確認してください。',
   },
   rejections: {
-    unknown_entity_type: 'サーバーがこの種類の記録に対応していません。',
+    unknown_entity_type: 'サーバーがこの種類のデータに対応していません。',
     invalid_payload: '変更の内容がサーバーに受け付けられませんでした。',
     entity_id_mismatch: 'サーバーが変更の対象を特定できませんでした。',
     rev_mismatch: '変更の版番号がサーバーに受け付けられませんでした。',
@@ -57,7 +58,7 @@ export const sync: JapaneseMessages<typeof english> = {
   form: {
     introTitle: 'ひとつの台帳を複数の端末で',
     intro: 'URLとこの端末用のアクセスキーは、管理者にご確認ください。',
-    privacy: '送信するのは記録だけです。写真と読み取った文字は端末の外に出ません。',
+    privacy: '送信するのは台帳の内容だけです。写真と読み取った文字は端末の外に出ません。',
     serverUrl: 'サーバーURL',
     accessKey: 'アクセスキー',
     storedKeyHint: '空欄のままにすると、保存済みのキーを使います。',
@@ -79,12 +80,14 @@ export const sync: JapaneseMessages<typeof english> = {
     newServer: '{{host}} に接続しますか？',
     changedDatabase: '{{host}} に台帳を再送信しますか？',
     upload_other:
-      'この端末の記録{{count, number}}件を送信し、サーバーの記録と統合します。写真は送信しません。',
+      'この端末の箱{{count, number}}件を送信し、サーバーの台帳と統合します。写真は送信しません。',
     deletedIncluded_other: '削除済みの{{count, number}}件を含みます。',
-    nothingToUpload: 'この端末から送信する記録はありません。サーバーの記録を受信します。',
+    nothingToUpload: 'この端末から送信する箱はありません。サーバーの台帳を受信します。',
+    unsentToOldServer_other: '未送信の変更{{count, number}}件は {{host}} には届きません。',
     send: '送信して同期',
+    receive: '同期を開始',
     disconnectTitle: '{{host}} との接続を解除しますか？',
-    disconnect: '記録はすべてこの端末に残ります。アクセスキーは削除されます。',
+    disconnect: '台帳はそのままこの端末に残ります。アクセスキーは削除されます。',
     unsent_other: '未送信の変更が{{count, number}}件あります。再接続すると送信されます。',
   },
   failed: {

@@ -14,11 +14,12 @@ export interface CheckedServer extends ServerSettings {
   relation: 'current' | 'newServer' | 'changedDatabase';
 }
 
-/** Pings the server and changes nothing. Rejects with a `SyncError`. */
+/** Pings the server and changes nothing. A failed ping rejects with a `SyncError`. */
 export async function checkServer(
   services: Pick<AppServices, 'fetch' | 'networkStatus' | 'secureStorage'>,
   database: SqlExecutor,
   settings: ServerSettings,
+  signal?: AbortSignal,
 ): Promise<CheckedServer> {
   const { serverUrl } = settings;
   const connection = await readConnection(database);
@@ -27,7 +28,7 @@ export async function checkServer(
     settings.accessKey || (connection && (await readAccessKey(services.secureStorage, serverUrl)));
   if (!accessKey) throw new SyncError('keyMissing');
 
-  const databaseId = await fetchDatabaseId({ services, serverUrl, accessKey });
+  const databaseId = await fetchDatabaseId({ services, serverUrl, accessKey, signal });
   const server = { serverUrl, accessKey, databaseId };
   if (connection?.serverUrl !== serverUrl) return { ...server, relation: 'newServer' };
   const hasChanged =

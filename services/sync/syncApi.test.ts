@@ -86,7 +86,7 @@ it('refuses a page that promises more without moving the cursor', async () => {
   await expect(fetchChanges(endpoint, 'a', 500)).rejects.toMatchObject({ failure: 'invalidReply' });
 });
 
-it.each([{ labelNo: '123' }, { site: '' }, { rev: 0 }, { ocrText: '契約' }])(
+it.each([{ labelNo: '123' }, { site: '' }, { rev: 0 }])(
   'refuses a page whose container has %j',
   async (values) => {
     const { entityType, payload } = buildContainerChange();
@@ -98,3 +98,29 @@ it.each([{ labelNo: '123' }, { site: '' }, { rev: 0 }, { ocrText: '契約' }])(
     });
   },
 );
+
+describe('a reply from a newer server', () => {
+  const { entityType, payload } = buildContainerChange();
+
+  it.each([
+    ['entity type', { entityType: 'loan', payload }],
+    ['field', { entityType, payload: { ...payload, retentionYears: 7 } }],
+    ['status', { entityType, payload: { ...payload, status: 'lent' } }],
+  ])('is named as such when a page has an unknown %s', async (_part, change) => {
+    const page = { changes: [change], nextCursor: 'a', hasMore: false, databaseId };
+
+    await expect(fetchChanges(createJsonEndpoint(page), null, 500)).rejects.toMatchObject({
+      failure: 'appOutdated',
+    });
+  });
+
+  it('is named as such when an op is rejected for an unknown reason', async () => {
+    const op = buildOp({ entityType, payload });
+    const results = [{ id: op.id, status: 'rejected', reason: 'locked', message: '' }];
+    const request = { databaseId, ops: [op] } as never;
+
+    await expect(postOps(createJsonEndpoint({ results }), request)).rejects.toMatchObject({
+      failure: 'appOutdated',
+    });
+  });
+});

@@ -39,6 +39,9 @@ const FAILURE_BY_STATUS: Partial<Record<number, SyncFailure>> = {
   511: 'htmlReply',
 };
 
+/** What zod reports for an unknown field, enum value or entity type. */
+const UNKNOWN_DATA_ISSUE_CODES = ['unrecognized_keys', 'invalid_value', 'invalid_union'];
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -48,15 +51,20 @@ function parseJson(text: string): unknown {
   }
 }
 
-function classifyBadReply({ status, bodyText }: HttpReply): SyncFailure {
+function classifyErrorStatus({ status, bodyText }: HttpReply): SyncFailure {
   const failure = FAILURE_BY_STATUS[status];
   if (failure) return failure;
   const errorCode = errorReplySchema.safeParse(parseJson(bodyText)).data?.code;
   if (errorCode === 'database_changed' || errorCode === 'invalid_cursor') return 'databaseChanged';
   if (status >= 500) return 'serverError';
   if (status >= 400) return 'requestRefused';
-  if (status >= 300) return 'redirect';
-  return bodyText.trimStart().startsWith('<') ? 'htmlReply' : 'invalidReply';
+  return status >= 300 ? 'redirect' : 'invalidReply';
+}
+
+function classifyInvalidBody(bodyText: string, error: z.ZodError): SyncFailure {
+  if (bodyText.trimStart().startsWith('<')) return 'htmlReply';
+  const isNewerFormat = error.issues.every(({ code }) => UNKNOWN_DATA_ISSUE_CODES.includes(code));
+  return isNewerFormat ? 'appOutdated' : 'invalidReply';
 }
 
 async function fetchReply(
@@ -120,9 +128,10 @@ async function sendRequest<Reply>(
   if (endpoint.signal?.aborted) throw new Error(`The request for ${path} was cancelled`);
 
   const reply = await fetchWithTimeout(endpoint, path, body);
-  const parsed = reply.status === 200 ? replySchema.safeParse(parseJson(reply.bodyText)) : null;
-  if (!parsed?.success) throw new SyncError(classifyBadReply(reply), { cause: parsed?.error });
-  return parsed.data;
+  if (reply.status !== 200) throw new SyncError(classifyErrorStatus(reply));
+  const { data, error } = replySchema.safeParse(parseJson(reply.bodyText));
+  if (error) throw new SyncError(classifyInvalidBody(reply.bodyText, error), { cause: error });
+  return data;
 }
 
 export async function fetchDatabaseId(endpoint: ServerEndpoint): Promise<string> {

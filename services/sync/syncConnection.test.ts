@@ -140,8 +140,12 @@ describe('connecting', () => {
 describe('with a server', () => {
   beforeEach(() => device.connect());
 
-  it('does not offer the stored key to another host', async () => {
-    const settings = { serverUrl: 'https://other.example.test', accessKey: '' };
+  it.each([
+    'https://other.example.test',
+    'https://sync.example.test:8443',
+    'https://sync.example.test/other-tenant',
+  ])('does not offer the stored key to %s', async (serverUrl) => {
+    const settings = { serverUrl, accessKey: '' };
     server.requests.length = 0;
 
     await expect(device.checkServer(settings)).rejects.toMatchObject({ failure: 'keyMissing' });

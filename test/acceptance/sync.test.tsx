@@ -139,6 +139,32 @@ describe('without a server', () => {
     expect(app.services.secureStorage.items.size).toBe(0);
   });
 
+  it('reports no result for an address that was edited during the test', async () => {
+    server.fault = 'timeout';
+    await fillServerForm();
+    await tap('Test connection');
+
+    await fillField('Server URL', 'https://other.example.test');
+    await advanceTime(15 * SECOND_MS);
+
+    expect(screen.queryByText(/did not answer/)).toBeNull();
+  });
+
+  it('does not ask to connect after the form was discarded during the ping', async () => {
+    app.services.networkStatus.setHandler(async (url, init) => {
+      await new Promise((resolve) => setTimeout(resolve, 10 * SECOND_MS));
+      return server.fetch(url, init);
+    });
+    await fillServerForm();
+    await tap('Connect');
+
+    await tap('Back');
+    await tap('Discard');
+    await advanceTime(10 * SECOND_MS);
+
+    expect(screen.queryByText('Send and sync')).toBeNull();
+  });
+
   it('asks before typed settings are discarded', async () => {
     await fillServerForm();
 
@@ -288,6 +314,20 @@ describe('with a server', () => {
     await tap('Send and sync');
 
     await expectServerContainerCount(1);
+  });
+
+  it('warns that the old server lacks unsent changes before changing to another', async () => {
+    server.fault = 'unavailable';
+    await startApp({ seed: (register) => addContainer(register) });
+    const newServer = new FakeSyncServer({ url: 'https://new.example.test' });
+    await tap('Sync: Will retry, 1 change');
+    app.services.networkStatus.setHandler(newServer.fetch);
+
+    await fillField('Server URL', newServer.url);
+    await fillField('Access key', newServer.accessKey);
+    await tap('Save');
+
+    await expectText(/1 change will not reach sync\.example\.test\./);
   });
 
   it('keeps the records after disconnecting', async () => {

@@ -22,7 +22,7 @@ async function connectToServer(page: Page) {
   await page.getByLabel('Server URL').fill(server.url);
   await page.getByLabel('Access key', { exact: true }).fill(server.accessKey);
   await clickButton(page, 'Connect');
-  await clickButton(page, 'Send and sync');
+  await clickButton(page, 'Start syncing');
   await page.getByRole('button', { name: 'Server settings' }).waitFor();
   await page.getByText('Up to date').waitFor();
 }

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { buildContainerChange } from '@/test/contract/protocolClient';
 import { FakeSyncServer } from '@/test/support/fakeSyncServer';
 
 import type { Scenario } from '../scenario';
@@ -108,6 +109,11 @@ export const runScenario: Scenario = async ({ page, t, controls, capture, allowC
   await findText(t('sync.states.synced')).waitFor();
   await press(t('sync.serverSettings'));
   await capture('server-connected');
+  const newerChange = buildContainerChange();
+  Object.assign(newerChange.payload, { retentionYears: 7 });
+  server.applyChanges([newerChange]);
+  await press(t('sync.syncNow'));
+  await captureSection('app-outdated', t('sync.failures.appOutdated'));
   server.fault = 'unauthorized';
   await press(t('sync.syncNow'));
   await captureSection('key-refused', t('sync.failures.keyRefused'));

@@ -29,7 +29,12 @@ export function spawnProgram(
 ): Program {
   const child = spawn(process.execPath, ['--import', 'tsx', ...commandArguments], {
     cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, ...UNSET_SERVER_SETTINGS, ...environment },
+    env: {
+      ...process.env,
+      TSX_TSCONFIG_PATH: 'server/tsconfig.json',
+      ...UNSET_SERVER_SETTINGS,
+      ...environment,
+    },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {

@@ -42,3 +42,10 @@ it.each(['H30.4.1～H32.2.30', '4月1日～2019年3月31日', '2018/4/1～令和
     expect(parseDateSpan(text)).toBeNull();
   },
 );
+
+it.each(['平成25～27年度', 'H25～H27年度', '2013-2015年度', 'H25年度～H27', '平成25年度～27'])(
+  'reads both ends of %s as fiscal years',
+  (text) => {
+    expect(parseDateSpan(text)).toEqual({ startDate: '2013-04-01', endDate: '2016-03-31' });
+  },
+);

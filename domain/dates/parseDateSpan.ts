@@ -7,7 +7,7 @@ const ITEM_START = '(?<=^|[~、,・\\n]|から|より|to |(?:^|\\D)\\d{4} ?-|\\d
 const ITEM_END = `(?= ?(?:$|[~、\\n]|から|より|まで|頃|to |[-,・] ?(?:\\d{4}|${ERA_NAME})))`;
 const COMPACT_DATE = new RegExp(`${ITEM_START}([12]\\d{3})(\\d\\d)(\\d\\d)${ITEM_END}`, 'g');
 const BARE_YEAR = new RegExp(`${ITEM_START}(?:[12]\\d{3}|${ERA_NAME}${ERA_YEAR})${ITEM_END}`, 'g');
-const BARE_END_YEAR = /(年 ?~ ?\d\d?)$/;
+const BARE_END_YEAR = /(年度? ?~ ?\d\d?)$/;
 
 const ISO_TIME = 'T\\d\\d:\\d\\d(?::\\d\\d(?:\\.\\d{1,9})?)?(?:Z|[+-]\\d\\d:?\\d\\d)?';
 const DURATION = `\\(${SMALL_NUMBER}(?:年|[ヶケかカ]月|日)間?\\)`;
@@ -17,9 +17,11 @@ const DATE_FRAGMENT =
 
 /** A date field holds nothing but dates, so forms that are too ambiguous on a page are safe. */
 function expandShorthand(text: string): string {
+  // In 2018~2019年度, the one unit applies to both years.
+  const yearUnit = text.includes('年度') ? '年度' : '年';
   return text
-    .replace(BARE_YEAR, '$&年')
-    .replace(BARE_END_YEAR, '$1年')
+    .replace(BARE_YEAR, `$&${yearUnit}`)
+    .replace(BARE_END_YEAR, `$1${yearUnit}`)
     .replace(COMPACT_DATE, '$1/$2/$3');
 }
 

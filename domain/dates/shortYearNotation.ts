@@ -1,4 +1,4 @@
-import type { DateParts } from './dateParts';
+import { type DateParts, resolveDateParts } from './dateParts';
 import { convertEraYear, ERAS } from './eras';
 import {
   matchNotationFamilies,
@@ -77,11 +77,11 @@ export function matchShortYearDates(
 ): NotationMatch[] {
   if (text.search(HINT) < 0) return [];
   const isSupported = createYearFilter(text, fullYearMatches);
+  const hasFullDate = fullYearMatches.some(({ parts }) => parts && resolveDateParts(parts));
   const readParts = (groups: MatchGroups, context: MatchContext): DateParts | null => {
     if (!isMarkedAsDate(groups, context)) return null;
     const yearParts =
-      readShortYear(groups, isSupported) ??
-      (fullYearMatches.length === 0 ? readPrintedYear(groups) : null);
+      readShortYear(groups, isSupported) ?? (hasFullDate ? null : readPrintedYear(groups));
     const month = Number(groups.month ?? groups.numericMonth);
     return yearParts && { ...yearParts, month, day: Number(groups.day ?? groups.numericDay) };
   };

@@ -34,3 +34,12 @@ it('offers a retry after an unexpected error', async () => {
 
   expect(await screen.findByText('No containers yet. Tap Capture.')).toBeOnTheScreen();
 });
+
+it('passes the stored appearance to the system', async () => {
+  const services = createTestServices();
+  await services.preferences.setItem('appearance', 'dark');
+
+  await renderApp({ services });
+
+  expect(services.system.appearance).toBe('dark');
+});

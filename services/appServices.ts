@@ -55,7 +55,6 @@ export interface PhotoStorage {
   downsizeFile(fileName: string, maxDimension: number): Promise<void>;
   /** Does nothing when the file is absent. */
   deleteFile(fileName: string): Promise<void>;
-  listFileNames(): Promise<string[]>;
   getUri(fileName: string): string;
 }
 
@@ -107,6 +106,8 @@ export interface BackgroundTask {
 
 export type HapticFeedback = 'selection' | 'success' | 'warning' | 'error';
 
+export type Appearance = 'system' | 'light' | 'dark';
+
 export interface DeviceSystem {
   appVersion: string;
   /** ISO 639 codes of the device's languages, the preferred one first. */
@@ -117,6 +118,8 @@ export interface DeviceSystem {
   triggerHaptic(feedback: HapticFeedback): void;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock(): () => void;
+  /** Applies to what the OS draws for the app, such as the keyboard and the share sheet. */
+  setAppearance(appearance: Appearance): void;
   hideSplashScreen(): void;
 }
 

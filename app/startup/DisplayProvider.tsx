@@ -24,6 +24,10 @@ export function DisplayProvider({ services, children }: DisplayProviderProps): R
   const [store] = useState(() => createDisplaySettingsStore(services.preferences));
   const settings = useStore(store);
   useEffect(() => void store.getState().loadSettings(), [store]);
+  useEffect(
+    () => services.system.setAppearance(settings.appearance),
+    [services, settings.appearance],
+  );
 
   // After a `fontError` the system font applies, which is no reason to stop the app.
   const [hasLoadedFonts, fontError] = useFonts({

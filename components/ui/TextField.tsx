@@ -1,9 +1,9 @@
-import { type ReactNode, type Ref, use, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
-import { createThemedStyles, ThemeContext, useColors } from '@/contexts/ThemeContext';
+import { createThemedStyles, useColors } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
@@ -25,7 +25,6 @@ export function TextField(props: TextFieldProps): ReactNode {
   const { label, labelAccessory, trailing, error, hint, isHighlighted, ...inputProps } = props;
   const styles = useStyles();
   const colors = useColors();
-  const colorScheme = use(ThemeContext);
   const [isFocused, setIsFocused] = useState(false);
   const footnote = error || hint;
   useAnnouncement(error && `${label}: ${error}`);
@@ -50,7 +49,6 @@ export function TextField(props: TextFieldProps): ReactNode {
           aria-label={label}
           accessibilityHint={footnote}
           autoCorrect={false}
-          keyboardAppearance={colorScheme}
           placeholderTextColor={colors.secondaryText}
           {...inputProps}
           onFocus={(event) => {

@@ -16,10 +16,6 @@ export function createPreviewPhotoStorage(disk: FakeDisk): PhotoStorage {
     // A vector image has no pixel dimensions to reduce.
     downsizeFile: async () => {},
     deleteFile: async (fileName) => localStorage.removeItem(KEY_PREFIX + fileName),
-    listFileNames: async () =>
-      Object.keys(localStorage)
-        .filter((key) => key.startsWith(KEY_PREFIX))
-        .map((key) => key.slice(KEY_PREFIX.length)),
     getUri: (fileName) => {
       const storedId = localStorage.getItem(KEY_PREFIX + fileName);
       const pageId = SAMPLE_PAGE_IDS.find((candidateId) => candidateId === storedId);

@@ -95,5 +95,6 @@ const previewSystem: DeviceSystem = {
   // A browser has no haptics or splash screen, and the preview need not keep the display on.
   triggerHaptic: () => {},
   acquireWakeLock: () => () => {},
+  setAppearance: () => {},
   hideSplashScreen: () => {},
 };

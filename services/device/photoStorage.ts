@@ -58,10 +58,6 @@ export const photoStorage: PhotoStorage = {
     deleteIfPresent(getPhotoFile(fileName));
   },
 
-  async listFileNames(): Promise<string[]> {
-    return listFiles(photoDirectory).map((file) => file.name);
-  },
-
   getUri(fileName: string): string {
     return getPhotoFile(fileName).uri;
   },

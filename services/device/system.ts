@@ -5,8 +5,9 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Appearance as NativeAppearance } from 'react-native';
 
-import type { DeviceSystem, HapticFeedback } from '../appServices';
+import type { Appearance, DeviceSystem, HapticFeedback } from '../appServices';
 
 const HAPTIC_ACTIONS: Record<HapticFeedback, () => Promise<void>> = {
   selection: selectionAsync,
@@ -39,6 +40,10 @@ export const system: DeviceSystem = {
     return (): void => {
       activation.then(() => deactivateKeepAwake(tag)).catch(ignoreError);
     };
+  },
+
+  setAppearance(appearance: Appearance): void {
+    NativeAppearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   },
 
   hideSplashScreen,

@@ -2,6 +2,7 @@ import type { DeviceSystem, HapticFeedback } from '@/services/appServices';
 
 export class FakeSystem implements DeviceSystem {
   appVersion = '1.0.0';
+  appearance = 'system';
   languageCodes = ['en'];
   timeZone = 'Asia/Tokyo';
   readonly haptics: HapticFeedback[] = [];
@@ -33,6 +34,10 @@ export class FakeSystem implements DeviceSystem {
     const wakeLock = Symbol('wakeLock');
     this.wakeLocks.add(wakeLock);
     return () => void this.wakeLocks.delete(wakeLock);
+  }
+
+  setAppearance(appearance: string) {
+    this.appearance = appearance;
   }
 
   hideSplashScreen() {

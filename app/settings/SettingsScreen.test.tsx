@@ -45,6 +45,18 @@ it('keeps the chosen language after a restart', async () => {
   expect(await screen.findByText('箱を登録する')).toBeOnTheScreen();
 });
 
+it('does not claim that there is no backup when that could not be read', async () => {
+  const services = createTestServices();
+  services.databases.interceptStatement = (sql) => {
+    if (sql.includes('FROM backup_state')) throw new Error('injected failure');
+  };
+
+  await openSettings({ services });
+
+  expect(await screen.findByText('Backup and restore')).toBeOnTheScreen();
+  expect(screen.queryByText('No backup yet')).not.toBeOnTheScreen();
+});
+
 it('applies the dark appearance', async () => {
   const app = await openSettings();
 

@@ -7,7 +7,7 @@ export const settings: JapaneseMessages<typeof english> = {
   printLabelsDetail: 'A4・65面',
   nextNumber: '次の管理番号',
   noNextNumber: '空きなし',
-  resetTitle: '次の管理番号を戻しますか？',
+  resetTitle: '次の番号を戻しますか？',
   resetMessage:
     '登録済み・印刷済みの最大の番号の次に戻します。入力を誤った番号を直した後にお使いください。',
   resetConfirm: '戻す',
@@ -27,5 +27,5 @@ export const settings: JapaneseMessages<typeof english> = {
   appearance: '外観',
   appearances: { system: '端末の設定', light: 'ライト', dark: 'ダーク' },
   version: 'バージョン',
-  privacy: '写真と読み取った文字が、この端末の外に送信されることはありません。',
+  privacy: '写真と読み取った文字は、この端末の外には送信されません。',
 };

@@ -47,7 +47,7 @@ export const storeroom: JapaneseMessages<typeof english> = {
     containersStep: '対象（{{containerCount, number}}件）',
     destinationStep: '移動先',
     scanHint: '移動する箱のラベルを読み取ります',
-    empty: 'ラベルを読み取るか番号を入力して、移動する箱を追加してください。',
+    empty: 'ラベルの読み取りか番号の入力で、移動する箱を追加します。',
     added: '{{labelNo}} を追加しました',
     addedTwice: '{{labelNo}} は重複しています。移動しない箱を外してください。',
     alreadyListed: '{{labelNo}} は追加済みです',

@@ -1,6 +1,6 @@
 import { type StocktakeWithItems, stocktakeWithItemsSchema } from '@/domain/stocktake/stocktake';
-import { editContainer } from '@/test/support/testRegister';
-import { setUpStocktake } from '@/test/support/testStocktake';
+import { addContainer, editContainer } from '@/test/support/testRegister';
+import { FIRST_SHELF, setUpStocktake } from '@/test/support/testStocktake';
 
 import type { Register } from '../register/registerTypes';
 import { countMissingContainers } from './missingContainers';
@@ -43,6 +43,17 @@ it('brings a restored stocktake in progress up to date with the records', async 
   await insertStocktake(register, savedStocktake);
 
   expect(await stocktake.getStatus(lease.labelNo)).toBe('excluded');
+});
+
+it('counts a restored scan as found when its number has been registered since', async () => {
+  const { register, stocktake } = await setUpStocktake();
+  await stocktake.scanLabel('D-000900');
+  const savedStocktake = await removeStocktake(register);
+  await addContainer(register, { ...FIRST_SHELF, labelNo: 'D-000900' });
+
+  await insertStocktake(register, savedStocktake);
+
+  expect(await stocktake.getStatus('D-000900')).toBe('found');
 });
 
 it('keeps the later scans of a stocktake that exists', async () => {

@@ -1,5 +1,6 @@
-import type { StocktakeWithItems } from '@/domain/stocktake/stocktake';
+import type { Stocktake, StocktakeItem, StocktakeWithItems } from '@/domain/stocktake/stocktake';
 
+import { findContainersByLabelNos } from '../containers/containerQueries';
 import type { SqlExecutor } from '../database/sqlTypes';
 import { findEntitiesByIds } from '../register/entityTables';
 import { flagMissingItems } from './missingContainers';
@@ -23,6 +24,23 @@ export async function hasStocktake(executor: SqlExecutor, stocktakeId: string): 
   return (await selectStocktakes(executor, 'WHERE id = ?', [stocktakeId])).length > 0;
 }
 
+/** Since the backup, records may have changed and scanned numbers may have been registered. */
+async function reconcileRestoredItems(
+  transaction: SqlExecutor,
+  stocktake: Stocktake,
+  items: readonly StocktakeItem[],
+): Promise<void> {
+  const containerIds = items.flatMap(({ containerId }) => containerId ?? []);
+  const containers = await findEntitiesByIds(transaction, 'container', containerIds);
+  await reconcileStocktake(transaction, stocktake, containers);
+
+  const labelNos = items
+    .filter(({ status }) => status === 'unregistered')
+    .map(({ labelNo }) => labelNo);
+  const registeredContainers = await findContainersByLabelNos(transaction, labelNos);
+  await reconcileStocktake(transaction, stocktake, registeredContainers);
+}
+
 /** Resolves to false, and changes nothing, when a stocktake with this id exists. */
 export async function insertStocktakeIfAbsent(
   transaction: SqlExecutor,
@@ -35,9 +53,7 @@ export async function insertStocktakeIfAbsent(
   if (stocktake.finishedAt) {
     await flagMissingItems(transaction, stocktake.id);
   } else {
-    const containerIds = items.flatMap(({ containerId }) => containerId ?? []);
-    const containers = await findEntitiesByIds(transaction, 'container', containerIds);
-    await reconcileStocktake(transaction, stocktake, containers);
+    await reconcileRestoredItems(transaction, stocktake, items);
   }
   return true;
 }

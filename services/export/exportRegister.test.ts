@@ -4,13 +4,8 @@ import { strFromU8, unzipSync } from 'fflate';
 import { UNDECIDED_REASONS } from '@/domain/containers/container';
 import { formatCalendarDate } from '@/domain/dates/calendarDate';
 import { readWorkbook } from '@/domain/import/readWorkbook';
-import {
-  collectBytes,
-  ignoreProgress,
-  importFile,
-  listRecords,
-  previewImport,
-} from '@/test/support/ledgers';
+import { ignoreProgress } from '@/test/support/ignoreProgress';
+import { collectBytes, importFile, listRecords, previewImport } from '@/test/support/ledgers';
 import { addContainer, createTestRegister, editContainer } from '@/test/support/testRegister';
 
 import { listInventoryLines } from '../containers/containerQueries';

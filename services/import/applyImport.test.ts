@@ -3,9 +3,9 @@ import type { RowError } from '@/domain/import/ledgerTypes';
 import { isUnmappedColumn } from '@/domain/import/sheetLayout';
 import { importing as english } from '@/locales/en/importing';
 import { importing as japanese } from '@/locales/ja/importing';
+import { ignoreProgress } from '@/test/support/ignoreProgress';
 import {
   collectBytes,
-  ignoreProgress,
   importFile,
   listRecords,
   openLedger,

@@ -1,6 +1,7 @@
 import { keepUnmappedColumns, setColumnTarget } from '@/domain/import/sheetLayout';
 import { detectLayout, NO_HEADER_INDEX } from '@/domain/import/detectLayout';
-import { ignoreProgress, openLedger, readEntries, readLedgerFixture } from '@/test/support/ledgers';
+import { ignoreProgress } from '@/test/support/ignoreProgress';
+import { openLedger, readEntries, readLedgerFixture } from '@/test/support/ledgers';
 
 import { readLedger, readLedgerSheets } from './readLedger';
 

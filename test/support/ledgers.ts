@@ -12,10 +12,10 @@ import { planImport } from '@/services/import/planImport';
 import { readLedger } from '@/services/import/readLedger';
 import type { Register } from '@/services/register/registerTypes';
 
+import { ignoreProgress } from './ignoreProgress';
+
 /** A string stands for its UTF-8 bytes. */
 export type FileContent = Uint8Array | string;
-
-export async function ignoreProgress() {}
 
 export function readLedgerFixture(fileName: string) {
   return new Uint8Array(readFileSync(join(__dirname, '../fixtures/ledgers', fileName)));

@@ -69,11 +69,11 @@ export function ValueTile(props: ValueTileProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   tile: { flexGrow: 1, minWidth: '49%', maxWidth: '100%', backgroundColor: colors.card },
-  content: { flexGrow: 1, paddingHorizontal: SPACING.row, paddingVertical: SPACING.sm },
+  content: { flexGrow: 1, gap: 2, paddingHorizontal: SPACING.row, paddingVertical: SPACING.sm },
   highlighted: { backgroundColor: colors.primary.tint },
   pressed: { backgroundColor: colors.pressed },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flexShrink: 1 },
   // The badge overlaps the padding, so that the values of tiles in one row stay level.
-  badge: { marginVertical: -SPACING.xs },
+  badge: { marginLeft: 'auto', marginVertical: -SPACING.xs },
 }));

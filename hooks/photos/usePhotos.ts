@@ -39,7 +39,7 @@ export function usePhotos(containerId: string): UseQueryResult<Photo[]> {
 export function usePhotoSuggestions(containerId: string): ReadPhotoSuggestions {
   const readPhotos = usePhotoQuery(containerId, selectReadPhotos).data;
   const hasPhotos = usePhotoQuery(containerId, (photos) => photos.length > 0).data ?? false;
-  // Listing the names scans an index of the whole register, which most records never need.
+  // A register can have thousands of names, which a record without photos never needs.
   const { data: knownNames, isPending } = useRegisterQuery(
     ['propertyNames', hasPhotos],
     async (database) =>

@@ -18,7 +18,7 @@ export const capture = {
     restore: 'Restore that record',
     reuse: 'Reuse the number',
     farAheadTitle: 'Use {{labelNo}}?',
-    farAheadMessage: 'The next unused number is {{nextLabelNo}}. Those in between will be skipped.',
+    farAheadMessage: '{{nextLabelNo}} is the next unused number. Those in between will be skipped.',
     farAheadConfirm: 'Use this number',
   },
   reason: {

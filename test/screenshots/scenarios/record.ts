@@ -61,6 +61,7 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
   await tapTile(t('common.fields.propertyName'));
   await getField(t('common.fields.propertyName')).fill('ザ・パークレジデンス横浜みなとみらい東棟');
   await tap(t('common.save'));
+  await page.getByRole('button', { name: /みなとみらい東棟/ }).waitFor();
   await capture('long-values');
 
   await tapTile(t('common.fields.dateSpan'));
@@ -112,6 +113,7 @@ export const runScenario: Scenario = async ({ page, t, controls, capture }) => {
     await waitForText(date);
   }
   await tap(t('common.done'));
+  await waitForText('1987-03-15 – 2021-05-31');
   await capture('just-suggested');
 
   await page.getByRole('tab', { name: t('common.tabs.search'), exact: true }).click();

@@ -12,12 +12,15 @@ import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { useDisconnectServer } from '@/hooks/sync/useServerConnection';
 import { type CheckResult, useServerForm } from '@/hooks/sync/useServerForm';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 
 import type { ScreenProps } from '../navigation/routes';
 
 function CheckResultNotice({ result }: { result: CheckResult }): ReactNode {
   const { t } = useTranslation();
+  // An error notice announces itself.
+  useAnnouncement(result === 'succeeded' ? t('sync.form.testSucceeded') : null);
   if (result === 'succeeded') {
     return <Notice tone="success" message={t('sync.form.testSucceeded')} />;
   }

@@ -17,7 +17,7 @@ export const MAX_PUSH_BODY_BYTES = 10 * 1024 * 1024;
 /** The default and the maximum of the `limit` parameter of a pull. */
 export const MAX_PULL_CHANGE_COUNT = 2000;
 
-export const MAX_CURSOR_LENGTH = 200;
+const MAX_CURSOR_LENGTH = 200;
 
 export const ENTITY_SCHEMAS: { [Type in EntityType]: z.ZodType<EntityByType[Type]> } = {
   container: containerSchema,
@@ -65,7 +65,7 @@ export const pushRequestSchema = z.object({
 
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
-export const REJECTION_REASONS = [
+const REJECTION_REASONS = [
   'unknown_entity_type',
   'invalid_payload',
   'entity_id_mismatch',
@@ -93,7 +93,7 @@ export const pushReplySchema = z.object({ results: z.array(opResultSchema) });
 export type PushReply = z.infer<typeof pushReplySchema>;
 
 /** Opaque to clients, which must URL-encode it. */
-export const cursorSchema = z.string().min(1).max(MAX_CURSOR_LENGTH);
+const cursorSchema = z.string().min(1).max(MAX_CURSOR_LENGTH);
 
 export const pullQuerySchema = z.object({
   since: cursorSchema.optional(),

@@ -4,7 +4,7 @@ import type { TransportFailure } from '@/domain/sync/syncFailure';
 
 import type { SqlExecutor } from '../database/sqlTypes';
 
-export const MAX_LISTED_CHANGE_COUNT = 200;
+const MAX_LISTED_CHANGE_COUNT = 200;
 
 export interface FailedChange {
   sequence: number;

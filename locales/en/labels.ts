@@ -9,7 +9,7 @@ export const labels = {
   startNumber: 'Start number',
   sheets: 'Sheets',
   scaleNote: 'Print at 100% (actual size), not “fit to page”.',
-  pastLastNumber: 'This passes the last number, {{maxLabelNo}}.',
+  pastLastNumber: 'Numbers end at {{maxLabelNo}}.',
   previewHint: 'Check the start number to see the labels.',
   batchNote:
     'One PDF holds {{maxSheetCount}} sheets. The other {{count, number}} follow in the next.',

@@ -7,12 +7,12 @@ export const backup: JapaneseMessages<typeof english> = {
   reminderAction: '作成する',
   status: {
     empty: 'まだ登録がありません',
-    emptyDetail: '機種変更のときは、前の端末のバックアップから復元できます。',
+    emptyDetail: '機種変更のときは、バックアップから復元できます。',
     never: 'バックアップ未作成',
     neverDetail: '端末の紛失や故障に備えて、定期的に作成してください。',
     last: '前回のバックアップ\n{{dateTime}}',
     upToDate: 'その後、登録内容の変更はありません。',
-    pending: '{{date}}以降の変更は、まだバックアップされていません。',
+    pending: '{{date}}以降の変更は、バックアップにありません。',
   },
   included: '含まれるもの',
   includedDetail: 'すべての箱と収納内容、印刷済みの番号、棚卸',
@@ -32,7 +32,7 @@ export const backup: JapaneseMessages<typeof english> = {
     chooseAnother: '別のファイルを選ぶ',
     checking: 'ファイルを確認しています',
     restoring: '復元しています',
-    restoringDetail: 'キャンセルした場合、台帳は変更されません。',
+    restoringDetail: 'キャンセルすると、復元前に戻ります。',
     madeAt: '{{dateTime}} 時点',
     added: '追加',
     updated: '更新',
@@ -54,12 +54,12 @@ export const backup: JapaneseMessages<typeof english> = {
   problems: {
     unchanged: '台帳は変更されていません。',
     notBackup: {
-      title: 'バックアップファイルではありません',
+      title: 'バックアップではありません',
       message: '「tanafuda-backup-….jsonl.gz」を、\n展開せずに選んでください。',
     },
     truncated: {
       title: 'ファイルが途中で切れています',
-      message: 'もう一度コピーまたはダウンロードしてください。',
+      message: 'ファイルをコピーし直してください。',
     },
     damaged: {
       title: 'ファイルが破損しています',

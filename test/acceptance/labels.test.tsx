@@ -94,7 +94,7 @@ it('remembers the paper and the offset after a restart', async () => {
 });
 
 it.each([
-  ['999936', 'This passes the last number, D-999999.'],
+  ['999936', 'Numbers end at D-999999.'],
   ['abc', 'Enter a number such as D-000123 or 123.'],
 ])('refuses the start number %s', async (startText, expectedMessage) => {
   await openPrintLabels();

@@ -225,7 +225,7 @@ export class FakeSyncServer {
     const { ops } = body as { ops: { entityId: string }[] };
     return {
       results: results.map((result, index) => {
-        const reason = this.rejectedEntities.get(ops[index].entityId);
+        const reason = this.rejectedEntities.get(ops[index]!.entityId);
         if (!reason) return result;
         return { id: result.id, status: 'rejected', reason, message: 'Rejected by the test' };
       }),

@@ -8,7 +8,7 @@ import {
 } from '@/test/support/backupFiles';
 import { createTestServices } from '@/test/support/createTestServices';
 import { ignoreProgress } from '@/test/support/ignoreProgress';
-import { readEntities } from '@/test/support/syncDevice';
+import { readEntities } from '@/test/support/readEntities';
 import { addContainer, createTestRegister, editContainer } from '@/test/support/testRegister';
 import { setUpStocktake } from '@/test/support/testStocktake';
 

@@ -7,7 +7,7 @@ import type { Register } from '@/services/register/registerTypes';
 import { forEachStocktake } from '@/services/stocktake/stocktakeBackup';
 
 import { ignoreProgress } from './ignoreProgress';
-import { readEntities } from './syncDevice';
+import { readEntities } from './readEntities';
 import { createTestRegister } from './testRegister';
 
 export const BACKUP_CREATED_AT = '2026-05-25T03:00:00.000Z';

@@ -1,6 +1,3 @@
-import { ENTITY_TYPES, type EntityBatch } from '@/domain/sync/entities';
-import type { SqlExecutor } from '@/services/database/sqlTypes';
-import { selectEntities } from '@/services/register/entityTables';
 import { openRegister } from '@/services/register/openRegister';
 import type { Register } from '@/services/register/registerTypes';
 import { saveAccessKey } from '@/services/sync/accessKeyStorage';
@@ -11,21 +8,13 @@ import type { ServerAddress } from '@/test/contract/protocolClient';
 
 import { createTestServices, type TestServices } from './createTestServices';
 import type { FakeSyncServer } from './fakeSyncServer';
+import { readEntities } from './readEntities';
 
 interface StoredOp {
   entityId: string;
   state: string;
   attempts: number;
   failureReason: string | null;
-}
-
-/** Every entity, tombstones too, ordered by id so that two replicas can be compared. */
-export async function readEntities(executor: SqlExecutor) {
-  const entries = ENTITY_TYPES.map(async (entityType) => [
-    entityType,
-    await selectEntities(executor, entityType, 'ORDER BY id'),
-  ]);
-  return Object.fromEntries(await Promise.all(entries)) as Required<EntityBatch>;
 }
 
 /** For `renderApp`'s `seed`: the app then starts connected to `server`. */

@@ -83,7 +83,7 @@ export function CameraViewport({
             onPress={() => setIsTorchEnabled(!isTorchEnabled)}
             style={[
               styles.torch,
-              guideProps.subject === 'page' && styles.torchInsideFrame,
+              guideProps.subject === 'page' ? styles.pageTorch : styles.labelTorch,
               isTorchEnabled && styles.enabledTorch,
             ]}
           />
@@ -96,12 +96,9 @@ export function CameraViewport({
 
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden', backgroundColor: CAMERA_COLORS.background },
-  torch: {
-    position: 'absolute',
-    top: SPACING.sm,
-    right: SPACING.sm,
-    backgroundColor: CAMERA_COLORS.control,
-  },
-  torchInsideFrame: { top: SPACING.xl, right: SPACING.xl },
+  torch: { position: 'absolute', backgroundColor: CAMERA_COLORS.control },
+  pageTorch: { top: SPACING.xl, right: SPACING.xl },
+  // Low enough that a toast's Undo button does not appear over it.
+  labelTorch: { bottom: SPACING.xl + SPACING.sm, right: SPACING.sm },
   enabledTorch: { backgroundColor: CAMERA_COLORS.torch },
 });

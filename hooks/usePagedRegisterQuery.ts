@@ -31,7 +31,7 @@ export function usePagedRegisterQuery<Row>(
     // The rows stay while another `limit` loads, but not while another list does.
     placeholderData: (previousRows, previousQuery) =>
       isEqual(previousQuery?.queryKey[1], queryKey) ? previousRows : undefined,
-    subscribed: useIsFocused(),
+    enabled: useIsFocused(),
   });
 
   return {

@@ -19,6 +19,8 @@ export function useRegisterQuery<Data>(
   return useQuery({
     queryKey: [REGISTER_QUERY_KEY, ...queryKey],
     queryFn: () => read(register.database),
-    subscribed: useIsFocused(),
+    // With `subscribed` instead, `gcTime` would discard a mounted screen's data, and the loading
+    // state on its return would unmount its forms.
+    enabled: useIsFocused(),
   });
 }

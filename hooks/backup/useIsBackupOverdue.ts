@@ -18,7 +18,7 @@ export function useIsBackupOverdue(): boolean {
       const { oldestPendingChangeAt } = await readBackupState(register.database);
       return isBackupOverdue(oldestPendingChangeAt, services.clock.now());
     },
-    subscribed: useIsFocused(),
+    enabled: useIsFocused(),
     // The answer also depends on the time, so it is read again whenever the app is resumed.
     staleTime: 0,
   });

@@ -34,7 +34,7 @@ export function useMoveSelection(initialIds: readonly string[]): MoveSelection {
     queryKey: [REGISTER_QUERY_KEY, 'moveSelection', containerIds],
     queryFn: () => listContainersByIds(register.database, containerIds),
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    enabled: useIsFocused(),
   });
 
   function replaceIds(newIds: readonly string[]): void {

@@ -28,7 +28,6 @@ export function useSearchResults(
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.results),
     placeholderData: keepPreviousData,
-    enabled: isEnabled,
-    subscribed: useIsFocused(),
+    enabled: useIsFocused() && isEnabled,
   });
 }

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { type CaptureService, createCaptureService } from '@/services/capture/createCaptureService';
 import { createPhotoLibrary, type PhotoLibrary } from '@/services/photos/createPhotoLibrary';
 
+import { refreshQueries } from './refreshQueries';
 import { useRuntime } from './RuntimeContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -29,11 +30,9 @@ export function PhotoProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     const { photoLibrary, captureService } = photoServices;
-    const unsubscribe = photoLibrary.subscribe(() => {
-      // Invalidation alone would keep the result of a first read that started before the change.
-      const filters = { queryKey: [PHOTO_QUERY_KEY] };
-      void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
-    });
+    const unsubscribe = photoLibrary.subscribe(
+      () => void refreshQueries(queryClient, PHOTO_QUERY_KEY),
+    );
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void photoLibrary.resume();
     });

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { refreshQueries } from '@/contexts/refreshQueries';
 import { RuntimeContext } from '@/contexts/RuntimeContext';
 import { REGISTER_QUERY_KEY } from '@/hooks/useRegisterQuery';
 import type { AppRuntime } from '@/services/appRuntime';
@@ -39,12 +40,7 @@ export function RuntimeProvider({
   useEffect(() => void deleteExpiredSharedFiles(services.temporaryFiles), [services]);
 
   useEffect(
-    () =>
-      runtime?.register.subscribe(() => {
-        // Invalidation alone would keep the result of a first read that started before the write.
-        const filters = { queryKey: [REGISTER_QUERY_KEY] };
-        void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
-      }),
+    () => runtime?.register.subscribe(() => void refreshQueries(queryClient, REGISTER_QUERY_KEY)),
     [runtime, queryClient],
   );
 

@@ -4,6 +4,11 @@ it.each([
   ['３０２号室', '302号室'],
   ['ＡＢＣ', 'abc'],
   ['ｶﾞｰﾃﾞﾝ', 'ガーデン'],
+  ['カ゛ーテ゛ン', 'ガーデン'],
+  ['ハ゜ーク', 'ﾊﾟｰｸ'],
+  ['う゛ぃら', 'ヴィラ'],
+  ['Tenant’s', "Tenant's"],
+  ['“A”', '"A"'],
   ['さくら', 'サクラ'],
   ['1−2', '1-2'],
   ['1ー2', '1-2'],
@@ -20,4 +25,8 @@ it.each([
 
 it('keeps voicing marks distinct', () => {
   expect(normalizeSearchText('ハイツ')).not.toBe(normalizeSearchText('バイツ'));
+});
+
+it('folds Σ the same way at the end of a word as alone', () => {
+  expect(normalizeSearchText('ABCΣ')).toContain(normalizeSearchText('Σ'));
 });

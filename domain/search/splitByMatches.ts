@@ -6,7 +6,7 @@ export interface TextSegment {
 }
 
 // A base character with its marks: NFKC composes ｶ and ﾞ into one character.
-const CHARACTER_CLUSTER_PATTERN = /[\s\S][\p{M}ﾞﾟ]*/gu;
+const CHARACTER_CLUSTER_PATTERN = /[\s\S][\p{M}ﾞﾟ゛゜]*/gu;
 
 /** Splits `text`, as the user wrote it, into the parts that match normalised `terms` and the rest. */
 export function splitByMatches(text: string, terms: readonly string[]): TextSegment[] {

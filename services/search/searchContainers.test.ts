@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
 import { generateContainers, storeSampleContainers } from '@/dev/sampleData/generateContainers';
+import { formatLabelNo } from '@/domain/labels/labelNo';
 import { addContainer, createTestRegister, editContainer } from '@/test/support/testRegister';
 
+import { updateContainers } from '../containers/containerCommands';
 import { searchContainers } from './searchContainers';
 
 async function findAllLabelNos(register, request) {
@@ -103,6 +105,18 @@ it('pages through every container once', async () => {
     ({ values }) => values.labelNo,
   );
   expect(labelNos).toEqual(expectedLabelNos.reverse());
+});
+
+it('pages through containers that share one updatedAt', async () => {
+  const containerIds = [];
+  for (let index = 0; index < 45; index++) containerIds.push((await addContainer(register)).id);
+  await register.write((transaction) =>
+    updateContainers(transaction, containerIds, { shelf: '棚2' }),
+  );
+
+  const labelNos = await findAllLabelNos(register, { query: '棚2' });
+
+  expect(labelNos).toEqual(containerIds.map((_, index) => formatLabelNo(45 - index)));
 });
 
 it('finds a container by any substring of one of its lines', async () => {

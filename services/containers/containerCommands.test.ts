@@ -1,7 +1,8 @@
 import { getManualFields } from '@/domain/containers/container';
-import { changeContainer } from '@/domain/containers/containerChanges';
+import { changeContainer, markContainerSeen } from '@/domain/containers/containerChanges';
 import { addContainer, createTestRegister, editContainer } from '@/test/support/testRegister';
 
+import { mergeEntityBatch } from '../register/mergeEntityBatch';
 import { markContainersSeen, transformContainers, undoRevisions } from './containerCommands';
 import { LabelNoInUseError } from './containerErrors';
 import { countLiveContainers, findContainerById } from './containerQueries';
@@ -151,5 +152,28 @@ describe('undoRevisions', () => {
     const result = await register.write((transaction) => undoRevisions(transaction, revisions));
 
     expect(result).toEqual({ revertedCount: 0, skippedCount: 1 });
+  });
+
+  it('reverts an action that the server has sent back', async () => {
+    const container = await addContainer(register, { shelf: '棚1' });
+    const revisions = await editContainer(register, container.id, { shelf: '棚2' });
+    const pulledContainer = markContainerSeen(revisions[0].after, '2026-05-21T00:00:00.000Z');
+    await register.write((transaction) =>
+      mergeEntityBatch(transaction, { container: [pulledContainer] }, 'remote'),
+    );
+
+    await register.write((transaction) => undoRevisions(transaction, revisions));
+
+    expect((await readContainer(container)).shelf).toBe('棚1');
+  });
+
+  it('refuses to undo a delete after the number has been reused', async () => {
+    const container = await addContainer(register);
+    const revisions = await editContainer(register, container.id, { deleted: true });
+    await addContainer(register, { labelNo: container.labelNo });
+
+    const undo = register.write((transaction) => undoRevisions(transaction, revisions));
+
+    await expect(undo).rejects.toBeInstanceOf(LabelNoInUseError);
   });
 });

@@ -4,7 +4,12 @@ import { addContainer, createTestRegister } from '@/test/support/testRegister';
 import { searchContainers } from '../search/searchContainers';
 import { LineLimitError } from './containerErrors';
 import { findContainerById, listInventoryLines } from './containerQueries';
-import { appendInventoryLines, moveInventoryLine, updateInventoryLine } from './inventoryCommands';
+import {
+  appendInventoryLines,
+  createLines,
+  moveInventoryLine,
+  updateInventoryLine,
+} from './inventoryCommands';
 
 let register;
 let container;
@@ -57,4 +62,16 @@ it('refuses more than 1,000 lines', async () => {
   const append = appendLines(Array(998).fill({ text: '請求書', manual: true }));
 
   await expect(append).rejects.toBeInstanceOf(LineLimitError);
+});
+
+it('accepts an empty append to a container that sync took past 1,000 lines', async () => {
+  const pulledLines = Array(998).fill({ text: '請求書', manual: true });
+  await register.write((transaction) =>
+    transaction.storeEntities(
+      { inventoryLine: createLines(transaction, container.id, pulledLines) },
+      'remote',
+    ),
+  );
+
+  await expect(appendLines([])).resolves.toBeUndefined();
 });

@@ -20,6 +20,8 @@ export function createLines(
   newLines: readonly NewInventoryLine[],
   existingLines: readonly InventoryLine[] = [],
 ): InventoryLine[] {
+  // Sync can take a container past the limit, which must not fail a write that adds no line.
+  if (newLines.length === 0) return [];
   const lineCount = existingLines.filter(({ deleted }) => !deleted).length + newLines.length;
   if (lineCount > MAX_LINE_COUNT) throw new LineLimitError(lineCount);
 

@@ -44,6 +44,16 @@ export async function openRegister(services: RegisterServices): Promise<Register
   const database = await openMigratedDatabase(connection, REGISTER_MIGRATIONS);
   const listeners = new Set<(commit: RegisterCommit) => void>();
 
+  function notifyListeners(commit: RegisterCommit): void {
+    for (const listener of listeners) {
+      try {
+        listener(commit);
+      } catch {
+        // The write has committed. Reporting it as failed would make the user save it twice.
+      }
+    }
+  }
+
   async function write<Result>(
     work: (transaction: RegisterTransaction) => Promise<Result>,
   ): Promise<Result> {
@@ -69,7 +79,7 @@ export async function openRegister(services: RegisterServices): Promise<Register
       // to store the preference must not be reported as a failed save.
       await advanceNextLabelNo({ database, preferences }).catch(() => undefined);
     }
-    for (const listener of listeners) listener({ hasLocalChanges: origins.has('local') });
+    notifyListeners({ hasLocalChanges: origins.has('local') });
     return result;
   }
 

@@ -60,6 +60,20 @@ it('records the printed range and moves the next number past it', async () => {
   expect(await getNextLabelNo(await app.openRegister())).toBe('D-000131');
 });
 
+it('offers no fewer than 1 sheet', async () => {
+  await openPrintLabels();
+
+  expect(screen.getByRole('button', { name: 'Sheets: less' })).toBeDisabled();
+});
+
+it('offers no more than 20 sheets', async () => {
+  await openPrintLabels();
+
+  for (let tapCount = 0; tapCount < 20; tapCount++) await tap('Sheets: more');
+
+  expect(screen.getByRole('button', { name: 'Print D-000001 to D-001300' })).toBeOnTheScreen();
+});
+
 it('shares the PDF again without using more numbers', async () => {
   const app = await openPrintLabels();
   await tap(/^Print D-/);

@@ -54,10 +54,10 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactNode {
                 isActive={!selectedGroup}
                 onPress={() => setSelectedCause(null)}
               />
-              {groups.map(({ cause, containers }) => (
+              {groups.map(({ cause, containerCount }) => (
                 <Chip
                   key={cause}
-                  label={`${describeCause(cause, t).title} ${containers.length}`}
+                  label={`${describeCause(cause, t).title} ${containerCount}`}
                   isActive={cause === selectedCause}
                   onPress={() => setSelectedCause(cause)}
                 />

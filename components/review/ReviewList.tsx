@@ -3,13 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { groupItemsBy } from '@/domain/collections';
+import { usePagedRegisterQuery } from '@/hooks/usePagedRegisterQuery';
 import { useTimestampFormat } from '@/hooks/useTimestampFormat';
-import type { ReviewContainer, ReviewGroup } from '@/services/review/reviewQueries';
+import {
+  listReviewContainers,
+  type ReviewContainer,
+  type ReviewGroup,
+} from '@/services/review/reviewQueries';
 
 import { ContainerRow } from '../containers/ContainerRow';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { CardList } from '../ui/CardList';
+import { QueryFallback } from '../ui/QueryFallback';
 import { DuplicateRow } from './DuplicateRow';
 import { describeCause } from './reviewCauses';
 
@@ -28,14 +35,14 @@ interface ReviewListItem {
 function GroupHeader({ group }: { group: ReviewGroup }): ReactNode {
   const { t } = useTranslation();
   const { title, tone } = describeCause(group.cause, t);
-  const countText = t('common.containerCount', { count: group.containers.length });
+  const countText = t('common.containerCount', { count: group.containerCount });
   return (
     <View style={styles.header}>
       <View accessible role="heading" aria-label={`${title}, ${countText}`} style={styles.titleRow}>
         <AppText variant="section" style={styles.title}>
           {title}
         </AppText>
-        <Badge label={String(group.containers.length)} tone={tone} />
+        <Badge label={String(group.containerCount)} tone={tone} />
       </View>
       {group.cause === 'duplicate' && (
         <AppText variant="secondary" tone="muted">
@@ -49,10 +56,18 @@ function GroupHeader({ group }: { group: ReviewGroup }): ReactNode {
 export function ReviewList({ groups, onOpenContainer, onRenumber }: ReviewListProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useTimestampFormat();
-  const items = groups.flatMap((group): ReviewListItem[] => [
-    { group },
-    ...group.containers.map((container) => ({ group, container })),
-  ]);
+  const causes = groups.map(({ cause }) => cause);
+  const { query, loadMore } = usePagedRegisterQuery(
+    ['reviewContainers', causes],
+    (database, limit) => listReviewContainers(database, causes, limit),
+  );
+  if (!query.data) return <QueryFallback query={query} />;
+
+  const containersByCause = groupItemsBy(query.data, ({ cause }) => cause);
+  const items = groups.flatMap((group): ReviewListItem[] => {
+    const containers = containersByCause.get(group.cause);
+    return containers ? [{ group }, ...containers.map((container) => ({ group, container }))] : [];
+  });
 
   function renderItem({ item: { group, container } }: { item: ReviewListItem }): ReactElement {
     if (!container) return <GroupHeader group={group} />;
@@ -85,6 +100,7 @@ export function ReviewList({ groups, onOpenContainer, onRenumber }: ReviewListPr
       keyExtractor={({ group, container }) => `${group.cause}:${container?.id}`}
       getItemType={({ container }) => (container ? 'container' : 'header')}
       renderItem={renderItem}
+      onEndReached={loadMore}
     />
   );
 }

@@ -20,7 +20,9 @@ export function calculateSignature(texts: readonly string[]): number[] {
   for (const text of texts) {
     for (let index = 0; index < text.length; index++) {
       const code = text.charCodeAt(index);
+      // A one-character term has no pair, so a character sets two bits.
       setHashBit(words, code);
+      setHashBit(words, ~code);
       if (index > 0) setHashBit(words, (text.charCodeAt(index - 1) << 16) | code);
     }
   }

@@ -17,7 +17,7 @@ export type LocatedContainer = ContainerSummary & Pick<Container, 'lastSeenAt'>;
 export async function listSites(executor: SqlExecutor): Promise<SiteSummary[]> {
   const sites = await executor.query<SiteSummary>(
     `SELECT site, count(DISTINCT nullif(shelf, '')) AS shelfCount, count(*) AS containerCount
-     FROM containers INDEXED BY containers_by_location WHERE deleted = 0 GROUP BY site`,
+     FROM containers WHERE deleted = 0 GROUP BY site`,
   );
   return sortNaturally(sites, ({ site }) => site);
 }
@@ -28,7 +28,7 @@ export async function listContainersInScope(
   { site, shelf }: LocationScope,
 ): Promise<LocatedContainer[]> {
   const containers = await executor.query<LocatedContainer>(
-    `SELECT ${SUMMARY_COLUMNS}, lastSeenAt FROM containers INDEXED BY containers_by_location
+    `SELECT ${SUMMARY_COLUMNS}, lastSeenAt FROM containers
      WHERE deleted = 0 AND site = ? ${shelf === null ? '' : 'AND shelf = ?'}`,
     shelf === null ? [site] : [site, shelf],
   );
@@ -42,7 +42,7 @@ export function listContainersByIds(
 ): Promise<ContainerSummary[]> {
   return executor.query<ContainerSummary>(
     `SELECT ${SUMMARY_COLUMNS} FROM json_each(?) AS ids
-     CROSS JOIN containers ON containers.id = ids.value AND +containers.deleted = 0
+     CROSS JOIN containers ON containers.id = ids.value AND containers.deleted = 0
      ORDER BY ids.key`,
     [JSON.stringify(containerIds)],
   );

@@ -12,18 +12,15 @@ import { countMissingContainers, listMissingContainers } from '../stocktake/miss
 export type ReviewCause = 'duplicate' | 'missing' | UndecidedReason;
 
 export interface ReviewContainer extends ContainerSummary {
+  cause: ReviewCause;
   /** When the stocktake that missed the container finished. */
   missingSince?: string;
 }
 
 export interface ReviewGroup {
   cause: ReviewCause;
-  containers: ReviewContainer[];
+  containerCount: number;
 }
-
-// Without the hint, the planner prefers the index that starts with `deleted` and reads every row.
-const UNDECIDED_SOURCE = `
-  containers INDEXED BY containers_by_reason WHERE deleted = 0 AND undecidedReason IS NOT NULL`;
 
 const DUPLICATE_SOURCE = `
   containers WHERE deleted = 0 AND labelNo IN (
@@ -32,30 +29,58 @@ const DUPLICATE_SOURCE = `
 
 /** The groups that have containers, the most urgent first. */
 export async function listReviewGroups(executor: SqlExecutor): Promise<ReviewGroup[]> {
-  const duplicates = await executor.query<ContainerSummary>(
-    `SELECT ${SUMMARY_COLUMNS} FROM ${DUPLICATE_SOURCE} ORDER BY labelNo, createdAt`,
+  const duplicateCount = await queryCount(
+    executor,
+    `SELECT count(*) AS count FROM ${DUPLICATE_SOURCE}`,
   );
-  const undecidedContainers = await executor.query<
-    ContainerSummary & { undecidedReason: UndecidedReason }
-  >(
-    `SELECT ${SUMMARY_COLUMNS}, undecidedReason FROM ${UNDECIDED_SOURCE} ORDER BY undecidedReason, labelNo`,
+  const undecidedGroups = await executor.query<ReviewGroup>(
+    `SELECT undecidedReason AS cause, count(*) AS containerCount FROM containers
+     WHERE deleted = 0 AND undecidedReason IS NOT NULL GROUP BY undecidedReason`,
   );
   const groups: ReviewGroup[] = [
-    { cause: 'duplicate', containers: duplicates },
-    { cause: 'missing', containers: await listMissingContainers(executor) },
-    ...UNDECIDED_REASONS.map((cause) => ({
-      cause,
-      containers: undecidedContainers.filter(({ undecidedReason }) => undecidedReason === cause),
-    })),
+    { cause: 'duplicate', containerCount: duplicateCount },
+    { cause: 'missing', containerCount: await countMissingContainers(executor) },
+    ...UNDECIDED_REASONS.flatMap((reason) =>
+      undecidedGroups.filter(({ cause }) => cause === reason),
+    ),
   ];
-  return groups.filter(({ containers }) => containers.length > 0);
+  return groups.filter(({ containerCount }) => containerCount > 0);
 }
 
-/** The number of rows in `listReviewGroups`. */
 export async function countReviewItems(executor: SqlExecutor): Promise<number> {
-  const count = await queryCount(
-    executor,
-    `SELECT (SELECT count(*) FROM ${UNDECIDED_SOURCE}) + (SELECT count(*) FROM ${DUPLICATE_SOURCE}) AS count`,
+  const groups = await listReviewGroups(executor);
+  return groups.reduce((sum, group) => sum + group.containerCount, 0);
+}
+
+function selectGroupContainers(
+  executor: SqlExecutor,
+  cause: ReviewCause,
+  limit: number,
+): Promise<ContainerSummary[]> {
+  if (cause === 'missing') return listMissingContainers(executor, limit);
+  if (cause === 'duplicate') {
+    return executor.query(
+      `SELECT ${SUMMARY_COLUMNS} FROM ${DUPLICATE_SOURCE} ORDER BY labelNo, createdAt LIMIT ?`,
+      [limit],
+    );
+  }
+  return executor.query(
+    `SELECT ${SUMMARY_COLUMNS} FROM containers
+     WHERE deleted = 0 AND undecidedReason = ? ORDER BY labelNo LIMIT ?`,
+    [cause, limit],
   );
-  return count + (await countMissingContainers(executor));
+}
+
+/** The first `limit` containers of the groups of `causes`, in that order. */
+export async function listReviewContainers(
+  executor: SqlExecutor,
+  causes: readonly ReviewCause[],
+  limit: number,
+): Promise<ReviewContainer[]> {
+  let containers: ReviewContainer[] = [];
+  for (const cause of causes) {
+    const rows = await selectGroupContainers(executor, cause, limit - containers.length);
+    containers = containers.concat(rows.map((row) => ({ ...row, cause })));
+  }
+  return containers;
 }

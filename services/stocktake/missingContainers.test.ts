@@ -8,7 +8,7 @@ import { uncheckItem } from './scanCommands';
 import { deleteStocktake } from './stocktakeCommands';
 
 async function listMissingTitles(register: Register) {
-  return (await listMissingContainers(register.database)).map(({ title }) => title);
+  return (await listMissingContainers(register.database, 10)).map(({ title }) => title);
 }
 
 async function setUpFinishedStocktake() {

@@ -24,16 +24,20 @@ const IS_SCANNED_ELSEWHERE_SINCE = `EXISTS (
 // CROSS JOIN fixes the join order, so that the cost follows the missing items and not the register.
 const STILL_MISSING_ITEMS = `
   stocktake_items AS items INDEXED BY stocktake_items_still_missing
-  CROSS JOIN containers ON containers.id = items.containerId AND +containers.deleted = 0
+  CROSS JOIN containers ON containers.id = items.containerId AND containers.deleted = 0
   CROSS JOIN stocktakes ON stocktakes.id = items.stocktakeId
   WHERE items.isStillMissing = 1 AND NOT ${IS_SCANNED_ELSEWHERE_SINCE}`;
 
 /** Live containers that a finished stocktake left missing, and that no device has seen since. */
-export function listMissingContainers(executor: SqlExecutor): Promise<MissingContainer[]> {
+export function listMissingContainers(
+  executor: SqlExecutor,
+  limit: number,
+): Promise<MissingContainer[]> {
   return executor.query<MissingContainer>(
     `SELECT ${SUMMARY_COLUMNS}, min(stocktakes.finishedAt) AS missingSince
      FROM ${STILL_MISSING_ITEMS}
-     GROUP BY items.containerId ORDER BY containers.labelNo`,
+     GROUP BY items.containerId ORDER BY containers.labelNo LIMIT ?`,
+    [limit],
   );
 }
 

@@ -1,6 +1,9 @@
 import { createDatabase } from './createDatabase';
 import type { Database, SqlConnection } from './sqlTypes';
 
+/** SQLite's default of 2 MB is smaller than the search index of a large register. */
+const CACHE_SIZE_KIB = 16_000;
+
 export class NewerDatabaseError extends Error {
   constructor(storedVersion: number, supportedVersion: number) {
     super(`user_version is ${storedVersion}, but this release supports up to ${supportedVersion}`);
@@ -15,7 +18,7 @@ async function applyMigrations(database: Database, migrations: readonly string[]
     throw new NewerDatabaseError(storedVersion, migrations.length);
   }
 
-  await database.runScript('PRAGMA journal_mode = WAL');
+  await database.runScript(`PRAGMA journal_mode = WAL; PRAGMA cache_size = -${CACHE_SIZE_KIB}`);
   for (const [offset, migration] of migrations.slice(storedVersion).entries()) {
     await database.transaction(async (executor) => {
       await executor.runScript(migration);

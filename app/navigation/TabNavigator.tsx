@@ -73,7 +73,7 @@ export function TabNavigator(): ReactNode {
 }
 
 const useStyles = createThemedStyles(() => ({
-  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  label: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
   badge: {
     // The icon's box is narrower than "99+".
     maxWidth: 40,

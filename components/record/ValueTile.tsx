@@ -68,7 +68,7 @@ export function ValueTile(props: ValueTileProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: { flexGrow: 1, minWidth: '49%', maxWidth: '100%', backgroundColor: colors.card },
+  tile: { flexGrow: 1, minWidth: '49.7%', maxWidth: '100%', backgroundColor: colors.card },
   content: { flexGrow: 1, gap: 2, paddingHorizontal: SPACING.row, paddingVertical: SPACING.sm },
   highlighted: { backgroundColor: colors.primary.tint },
   pressed: { backgroundColor: colors.pressed },
